@@ -1,0 +1,41 @@
+import type { ServerContext } from "../context"
+import { prepareStatement } from "../database/queries"
+import type { Database, UserRow } from "../database/schema"
+import { ApiError } from "../errors"
+import { hashSecret } from "./secrets"
+import { lockUser, USER_COLUMNS } from "./users"
+
+/** An authenticated user and the hash of the token that they presented. */
+export interface Caller extends UserRow {
+	tokenHash: string
+}
+
+const selectCaller = prepareStatement<[tokenHash: string], Caller>(
+	"select_caller",
+	`SELECT ${USER_COLUMNS}, token_hash AS "tokenHash"
+	FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
+	WHERE token_hash = $1`,
+)
+
+function createInvalidTokenError(): ApiError {
+	return new ApiError("unauthorized", "The bearer token is missing, unknown or revoked")
+}
+
+export async function authenticateToken(context: ServerContext, token: unknown): Promise<Caller> {
+	const [caller] =
+		typeof token === "string" ? await selectCaller(context.pool, hashSecret(token)) : []
+	if (!caller) throw createInvalidTokenError()
+	return caller
+}
+
+/** Locks the caller's user and token rows. Rejects if the token was revoked in the meantime. */
+export async function lockCaller(transaction: Database, caller: Caller): Promise<UserRow> {
+	const user = await lockUser(transaction, caller.id)
+	await transaction
+		.selectFrom("authTokens")
+		.select("tokenHash")
+		.where("tokenHash", "=", caller.tokenHash)
+		.forKeyShare()
+		.executeTakeFirstOrThrow(createInvalidTokenError)
+	return user
+}

@@ -1,0 +1,35 @@
+import { canLookUpCodes, type CodeLookupResult, type UserPreview } from "@chalkpost/protocol"
+import type { Caller } from "../accounts/authentication"
+import type { ServerContext } from "../context"
+import { prepareStatement } from "../database/queries"
+import { assertAllowed } from "../errors"
+import { consumeQuotas, type Quota } from "../limits/quotas"
+
+const selectUsersByCode = prepareStatement<[codes: string[]], UserPreview & { code: string }>(
+	"select_users_by_code",
+	`SELECT code, id, display_name AS "displayName", role
+	FROM users WHERE code = ANY($1) AND code_enabled`,
+)
+
+/**
+ * The only function that resolves codes for a client. Returns one result per distinct code, in
+ * order. Hits and misses execute the same statements, so a hit cannot overtake concurrent misses
+ * that are about to exhaust a quota.
+ */
+export async function lookUpCodes(
+	context: ServerContext,
+	caller: Caller,
+	networkAddress: string,
+	codes: string[],
+): Promise<CodeLookupResult[]> {
+	assertAllowed(canLookUpCodes(caller.role), `Code lookup by role ${caller.role}`)
+	const distinctCodes = [...new Set(codes)]
+	const rows = await selectUsersByCode(context.pool, distinctCodes)
+
+	const quotas: Quota[] = [{ name: "codeMissesPerAccount", subject: caller.id }]
+	if (!caller.verified) quotas.push({ name: "codeMissesPerAddress", subject: networkAddress })
+	await consumeQuotas(context, quotas, distinctCodes.length - rows.length)
+
+	const usersByCode = new Map(rows.map(({ code, ...user }) => [code, user]))
+	return distinctCodes.map((code) => ({ code, user: usersByCode.get(code) ?? null }))
+}

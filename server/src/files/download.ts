@@ -1,3 +1,4 @@
+import { FILE_TYPES, normalizeFileName, type ErrorResponse } from "@chalkpost/protocol"
 import send from "@fastify/send"
 import { create as createContentDisposition } from "content-disposition"
 import type { FastifyReply, FastifyRequest } from "fastify"
@@ -6,7 +7,6 @@ import type { ServerContext } from "../context"
 import type { Database, FileRow } from "../database/schema"
 import { ApiError } from "../errors"
 import { IS_AVATAR_VISIBLE_IN_GROUP } from "../members/queries"
-import { FILE_TYPES, normalizeFileName, type ErrorResponse } from "@chalkpost/protocol"
 import { getStorageName, type FileVariant } from "./storage"
 
 const READ_BUFFER_BYTES = 262_144
@@ -55,7 +55,8 @@ export async function sendFile(
 	if (statusCode >= 500) throw new Error(`Reading file ${file.id} failed with status ${statusCode}`)
 	reply.code(statusCode)
 	if (type === "error") {
-		return reply.header("content-range", `bytes */${file.sizeBytes}`).send({
+		if (statusCode === 416) reply.header("content-range", headers["Content-Range"])
+		return reply.send({
 			error: "invalid_request",
 			message: "The Range or precondition header cannot be satisfied",
 		} satisfies ErrorResponse)

@@ -1,9 +1,13 @@
 import { FILE_TYPES, MAX_IMAGE_PIXELS, type FileType } from "@chalkpost/protocol"
 import sharp, { type ResizeOptions } from "sharp"
 import { ApiError } from "../errors"
+import { createConcurrencyLimit } from "./concurrencyLimit"
 
 // The cache would keep deleted uploads open and their pixels in memory.
 sharp.cache(false)
+
+// Each encoding occupies one of libuv's four threads, which downloads also need.
+const runEncoder = createConcurrencyLimit(2)
 
 const RESIZE_OPTIONS = {
 	original: {},
@@ -41,5 +45,5 @@ export function encodeImage(
 		outputType === FILE_TYPES.png
 			? image.png()
 			: image.flatten({ background: "white" }).jpeg({ quality: 85 })
-	return encoder.toBuffer().catch(throwDecodingError)
+	return runEncoder(() => encoder.toBuffer()).catch(throwDecodingError)
 }

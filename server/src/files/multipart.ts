@@ -1,5 +1,6 @@
 import { createWriteStream } from "node:fs"
 import { pipeline } from "node:stream/promises"
+import { MAX_PAYLOAD_BYTES } from "@chalkpost/protocol"
 import type { MultipartFile } from "@fastify/multipart"
 import type { FastifyRequest } from "fastify"
 import { ApiError } from "../errors"
@@ -11,6 +12,33 @@ function createMalformedBodyError(): ApiError {
 		"invalid_request",
 		'Expected a complete multipart/form-data body with one file part named "file"',
 	)
+}
+
+function createFileTooLargeError(maxFileBytes: number): ApiError {
+	return new ApiError("file_too_large", `file exceeds maxFileBytes ${maxFileBytes}`, {
+		maxFileBytes,
+	})
+}
+
+/** Also bounds the whole body, because the parser discards text outside a file without limit. */
+function findFilePart(
+	request: FastifyRequest,
+	maxFileBytes: number,
+): Promise<MultipartFile | undefined> {
+	const maxBodyBytes = maxFileBytes + MAX_PAYLOAD_BYTES
+	return new Promise((resolve, reject) => {
+		if (Number(request.headers["content-length"]) > maxBodyBytes) {
+			return reject(createFileTooLargeError(maxFileBytes))
+		}
+		request
+			.file({ limits: { fileSize: maxFileBytes, files: 1, fields: 4, fieldSize: 4_096 } })
+			.then(resolve, () => reject(createMalformedBodyError()))
+		let receivedBytes = 0
+		request.raw.on("data", (chunk: Buffer) => {
+			receivedBytes += chunk.length
+			if (receivedBytes > maxBodyBytes) reject(createFileTooLargeError(maxFileBytes))
+		})
+	})
 }
 
 /** React Native percent-encodes a part's file name, so the text field `fileName` has priority. */
@@ -27,16 +55,12 @@ export async function saveFilePart(
 	path: string,
 	maxFileBytes: number,
 ): Promise<string> {
-	const part = await request
-		.file({ limits: { fileSize: maxFileBytes, files: 1, fields: 4, fieldSize: 4_096 } })
-		.catch(() => undefined)
+	const part = await findFilePart(request, maxFileBytes)
 	if (part?.fieldname !== "file") throw createMalformedBodyError()
 
 	const { file } = part
 	function abortAtLimit(): void {
-		file.destroy(
-			new ApiError("file_too_large", `file exceeds maxFileBytes ${maxFileBytes}`, { maxFileBytes }),
-		)
+		file.destroy(createFileTooLargeError(maxFileBytes))
 	}
 	// Without this, the parser reads and discards the rest of an oversized part.
 	if (file.truncated) abortAtLimit()

@@ -3,6 +3,7 @@ import { rename, rm, stat, writeFile } from "node:fs/promises"
 import { FILE_TYPES, getPlanLimits, normalizeFileName, type FileType } from "@chalkpost/protocol"
 import type { FastifyRequest } from "fastify"
 import type { ServerContext } from "../context"
+import { isDatabaseUnavailableError } from "../database/errors"
 import { ApiError } from "../errors"
 import type { StoredFile } from "./fileRows"
 import { assertPixelCount, encodeImage } from "./images"
@@ -80,7 +81,9 @@ export async function receiveUpload<Result>(
 			createdAt: context.clock.getCurrentTime(),
 		})
 	} catch (error) {
-		await deleteStoredBytes(directory, id)
+		// If the connection was lost during COMMIT, the row may exist. If it does not, the scheduled
+		// deletion still applies.
+		if (!isDatabaseUnavailableError(error)) await deleteStoredBytes(directory, id)
 		throw error
 	}
 }

@@ -1,0 +1,13 @@
+import { ignoreError } from "./clientError"
+
+export type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>
+
+/** Returns a function that runs its tasks one at a time, in call order. */
+export function createSerialQueue(): EnqueueTask {
+	let lastTask: Promise<unknown> = Promise.resolve()
+	return (task) => {
+		const result = lastTask.then(task)
+		lastTask = result.catch(ignoreError)
+		return result
+	}
+}

@@ -1,0 +1,146 @@
+import {
+	formatRecoveryKey,
+	normalizeRecoveryKey,
+	type SignInResponse,
+	type SignUpRequest,
+	type SignUpResponse,
+} from "@chalkpost/protocol"
+import { createStore, type StoreApi } from "zustand/vanilla"
+import { ignoreError } from "../helpers/clientError"
+import type { ClientDependencies } from "../services/adapters"
+import { createCredentialStorage, type Credentials } from "../services/credentialStorage"
+import { createHttpClient } from "../services/httpClient"
+import type { AccountState } from "./account"
+import { openSession, type Session } from "./session"
+
+const REVOCATION_RETRY_INTERVAL_MS = 60_000
+
+export type AuthState =
+	| { status: "loading" }
+	| {
+			status: "signed_out"
+			/**
+			 * The account whose token the server refused. Its key is kept because this device may hold
+			 * the only copy, and a restored database refuses tokens whose keys are still valid.
+			 */
+			expiredAccount: AccountState | null
+	  }
+	| {
+			status: "signed_in"
+			session: Session
+			isNewAccount: boolean
+			/** False if secure storage refused the credentials, so a restart signs the user out. */
+			isPersisted: boolean
+	  }
+
+/** The app without its user interface. */
+export interface Client {
+	store: StoreApi<AuthState>
+	/** Restores the stored session. Returns the function that stops all activity. */
+	start(): () => void
+	signUp(request: SignUpRequest): Promise<Session>
+	signIn(rawRecoveryKey: string): Promise<Session>
+	signOut(): Promise<void>
+	deleteAccount(): Promise<void>
+}
+
+export function createClient(dependencies: ClientDependencies): Client {
+	const store = createStore<AuthState>(() => ({ status: "loading" }))
+	const credentialStorage = createCredentialStorage(dependencies)
+	const sendRequest = createHttpClient(dependencies.apiUrl)
+
+	function getSession(): Session | undefined {
+		const state = store.getState()
+		return state.status === "signed_in" ? state.session : undefined
+	}
+
+	async function endSession(session: Session, expiredAccount: AccountState | null): Promise<void> {
+		session.close()
+		await credentialStorage
+			.writeCredentials(expiredAccount && { ...expiredAccount, token: null })
+			.catch(ignoreError)
+		await session.deleteLocalData(expiredAccount ? "cache" : "all")
+		store.setState({ status: "signed_out", expiredAccount }, true)
+	}
+
+	async function startSession(
+		credentials: Credentials & { token: string },
+		flags: { isNewAccount: boolean; isPersisted: boolean },
+	): Promise<Session> {
+		const session: Session = await openSession(dependencies, credentialStorage, credentials, () => {
+			void endSession(session, session.account.store.getState())
+		})
+		getSession()?.close()
+		store.setState({ status: "signed_in", session, ...flags }, true)
+		return session
+	}
+
+	async function acceptCredentials(
+		credentials: SignUpResponse,
+		isNewAccount: boolean,
+	): Promise<Session> {
+		const isPersisted = await credentialStorage.writeCredentials(credentials).then(
+			() => true,
+			() => false,
+		)
+		return startSession(credentials, { isNewAccount, isPersisted })
+	}
+
+	async function restoreSession(): Promise<void> {
+		// A failed read erases nothing, so the next launch can still succeed.
+		const credentials = (await credentialStorage.readCredentials().catch(ignoreError)) ?? null
+		if (credentials?.token) {
+			await startSession(
+				{ ...credentials, token: credentials.token },
+				{ isNewAccount: false, isPersisted: true },
+			)
+		} else {
+			store.setState({ status: "signed_out", expiredAccount: credentials }, true)
+		}
+	}
+
+	return {
+		store,
+
+		start() {
+			const retryRevocations = (): void => void credentialStorage.retryRevocations()
+			const retryTimer = setInterval(retryRevocations, REVOCATION_RETRY_INTERVAL_MS)
+			const unsubscribe = dependencies.subscribeToDevice({
+				onNetworkChange: retryRevocations,
+				onForegroundChange: retryRevocations,
+			})
+			const restoration = restoreSession().then(retryRevocations)
+			return () => {
+				clearInterval(retryTimer)
+				unsubscribe()
+				void restoration.then(() => getSession()?.close())
+			}
+		},
+
+		signUp: async (data) =>
+			acceptCredentials(await sendRequest("POST", "/auth/signup", { data }), true),
+
+		async signIn(rawRecoveryKey) {
+			const recoveryKey = formatRecoveryKey(normalizeRecoveryKey(rawRecoveryKey))
+			const response = await sendRequest<SignInResponse>("POST", "/auth/signin", {
+				data: { recoveryKey },
+			})
+			return acceptCredentials({ ...response, recoveryKey }, false)
+		},
+
+		async signOut() {
+			const session = getSession()
+			if (!session) return
+			// If the credentials cannot be deleted, the user stays signed in and sees the error.
+			await credentialStorage.writeCredentials(null)
+			await Promise.all([endSession(session, null), credentialStorage.revokeToken(session.token)])
+		},
+
+		async deleteAccount() {
+			const session = getSession()
+			if (!session) return
+			await session.api.deleteUser()
+			await endSession(session, null)
+		},
+	}
+}

@@ -1,5 +1,5 @@
 import type { UserRole } from "./entities"
-import { convertFullWidthToAscii } from "./text"
+import { convertFullWidthToAscii, lowercaseAscii } from "./text"
 
 /** Digits and lowercase letters, without 0, o, 1, l and i. */
 export const CODE_ALPHABET = "23456789abcdefghjkmnpqrstuvwxyz"
@@ -7,11 +7,12 @@ export const CODE_LENGTH = 6
 export const CODE_PREFIX_BY_ROLE: Record<UserRole, string> = { teacher: "t", student: "s" }
 export const CODE_PATTERN = new RegExp(`^[st][${CODE_ALPHABET}]{${CODE_LENGTH - 1}}$`)
 
+// U+FE00 to U+FE0F are variation selectors, and U+2212 is the minus sign.
+const IGNORED_CHARACTER_PATTERN = /[\ufe00-\ufe0f\s\p{Pd}\u2212\p{Cf}]/gu
+
 /** Lowercases `rawCode` and removes whitespace, dashes and invisible characters. */
 export function normalizeCode(rawCode: string): string {
-	return convertFullWidthToAscii(rawCode)
-		.replace(/[\s\p{Pd}\p{Cf}]/gu, "")
-		.replace(/[A-Z]/g, (letter) => letter.toLowerCase())
+	return lowercaseAscii(convertFullWidthToAscii(rawCode)).replace(IGNORED_CHARACTER_PATTERN, "")
 }
 
 export type CodeProblem =

@@ -44,3 +44,8 @@ export function convertFullWidthToAscii(text: string): string {
 		String.fromCharCode(character.charCodeAt(0) - 0xfee0),
 	)
 }
+
+/** Unlike `toLowerCase`, never maps a non-ASCII letter such as "İ" to an ASCII one. */
+export function lowercaseAscii(text: string): string {
+	return text.replace(/[A-Z]/g, (letter) => letter.toLowerCase())
+}

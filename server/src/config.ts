@@ -15,12 +15,41 @@ export interface ServerConfig {
 	pushWebhookUrl?: string
 	logLevel: "info" | "warn" | "error" | "silent"
 	rateLimits: RateLimits
+	/** A database connection without traffic for this long is closed, and its query fails. */
+	databaseTimeoutMs: number
+	/** How long running requests may continue after a shutdown begins. */
+	shutdownGraceMs: number
 }
+
+const DATABASE_TIMEOUT_MS = 30_000
+// Docker sends SIGKILL 10 seconds after SIGTERM.
+const SHUTDOWN_GRACE_MS = 8_000
 
 const PORT_EXPECTATION = "an integer from 0 to 65535"
 export const portSchema = z.coerce
 	.number(PORT_EXPECTATION)
 	.refine((port) => Number.isInteger(port) && port >= 0 && port <= 65_535, PORT_EXPECTATION)
+
+function isProxyRange(entry: string): boolean {
+	// ipaddr.js parses a bare integer as an address, and Fastify throws on the prefix length 0.
+	if (!/[.:]/.test(entry) || /\/0+$/.test(entry)) return false
+	return ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)
+}
+
+function hasValidPercentEncoding(url: string): boolean {
+	try {
+		decodeURIComponent(url)
+		return true
+	} catch {
+		return false
+	}
+}
+
+function createUrlSchema(protocol: RegExp, expectation: string): z.ZodURL {
+	return z
+		.url({ protocol, error: expectation })
+		.refine(hasValidPercentEncoding, `${expectation} with % written as %25`)
+}
 
 const trustProxySchema = z
 	.string()
@@ -30,11 +59,7 @@ const trustProxySchema = z
 		return value.split(",").map((entry) => entry.trim())
 	})
 	.refine(
-		(proxies) =>
-			proxies === "direct_peer" ||
-			proxies.every(
-				(entry) => /[.:]/.test(entry) && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)),
-			),
+		(proxies) => proxies === "direct_peer" || proxies.every(isProxyRange),
 		"true, false, or the proxies' comma-separated addresses or CIDR ranges",
 	)
 
@@ -46,8 +71,8 @@ const environmentSchema = z.object({
 	PORT: portSchema.default(3000),
 	FILE_STORAGE_DIRECTORY: z.string().default("data/files"),
 	TRUST_PROXY: trustProxySchema.default([]),
-	REDIS_URL: z.url({ protocol: /^rediss?$/, error: "a redis:// or rediss:// URL" }).optional(),
-	PUSH_WEBHOOK_URL: z.url({ protocol: /^https?$/, error: "an http:// or https:// URL" }).optional(),
+	REDIS_URL: createUrlSchema(/^rediss?$/, "a redis:// or rediss:// URL").optional(),
+	PUSH_WEBHOOK_URL: createUrlSchema(/^https?$/, "an http:// or https:// URL").optional(),
 	LOG_LEVEL: z
 		.enum(["info", "warn", "error", "silent"], "info, warn, error or silent")
 		.default("info"),
@@ -83,5 +108,7 @@ export function readConfig(environment: Record<string, string | undefined>): Ser
 		pushWebhookUrl: settings.PUSH_WEBHOOK_URL,
 		logLevel: settings.LOG_LEVEL,
 		rateLimits: DEFAULT_RATE_LIMITS,
+		databaseTimeoutMs: DATABASE_TIMEOUT_MS,
+		shutdownGraceMs: SHUTDOWN_GRACE_MS,
 	}
 }

@@ -11,6 +11,7 @@ import { describeError, StartupError } from "./errors"
 import { registerFileRoutes } from "./files/routes"
 import { prepareStorageDirectory } from "./files/storage"
 import { registerGroupRoutes } from "./groups/routes"
+import { prepareGracefulClose } from "./http/gracefulClose"
 import { registerHealthRoute } from "./http/healthRoute"
 import { createHttpApp } from "./http/httpApp"
 import { registerRequestHooks } from "./http/requestHooks"
@@ -24,8 +25,6 @@ import { registerPushRoutes } from "./push/routes"
 import { createBroadcaster, type SocketServer } from "./realtime/broadcaster"
 import { attachRedisAdapter } from "./realtime/redis"
 import { registerSocketHandlers } from "./realtime/socketHandlers"
-
-const IDLE_CONNECTION_SWEEP_MS = 100
 
 export interface ChalkpostServer {
 	context: ServerContext
@@ -42,13 +41,14 @@ export async function createServer(
 ): Promise<ChalkpostServer> {
 	await prepareStorageDirectory(config.fileStorageDirectory)
 	const app = createHttpApp(config)
+	const closeHttpApp = prepareGracefulClose(app, config.shutdownGraceMs)
 	const io: SocketServer = new Server(app.server, {
 		serveClient: false,
 		maxHttpBufferSize: MAX_PAYLOAD_BYTES,
 	})
 	const context: ServerContext = {
 		...dependencies,
-		...(await openDatabase(config.databaseUrl)),
+		...(await openDatabase(config.databaseUrl, config.databaseTimeoutMs)),
 		config,
 		logger: app.log,
 		broadcaster: createBroadcaster(io),
@@ -88,13 +88,7 @@ export async function createServer(
 		async close() {
 			stopMaintenance()
 			await socketHandlers.drainSockets()
-			// Node closes only the keep-alive connections that are idle when close() is called.
-			const sweepTimer = setInterval(
-				() => app.server.closeIdleConnections(),
-				IDLE_CONNECTION_SWEEP_MS,
-			)
-			await app.close()
-			clearInterval(sweepTimer)
+			await closeHttpApp()
 			detachRedis?.()
 			await context.pool.end()
 		},

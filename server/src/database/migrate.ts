@@ -1,4 +1,5 @@
 import { Migrator, type Migration } from "kysely"
+import { describeError, StartupError } from "../errors"
 import * as initialSchema from "./migrations/0001-initial-schema"
 import type { Database } from "./schema"
 
@@ -12,5 +13,10 @@ export async function migrateDatabase(database: Database): Promise<void> {
 		provider: { getMigrations: () => Promise.resolve(MIGRATIONS) },
 	})
 	const { error } = await migrator.migrateToLatest()
-	if (error) throw error as Error
+	if (error) {
+		throw new StartupError(
+			`Cannot migrate the database at DATABASE_URL (${describeError(error)}). ` +
+				"Run the newest release, as the role that owns the database.",
+		)
+	}
 }

@@ -1,10 +1,13 @@
-import { SYNC_REQUIRED_EVENT } from "@chalkpost/protocol"
 import { createAdapter } from "@socket.io/redis-adapter"
 import { Redis } from "ioredis"
 import type { ServerContext } from "../context"
 import { describeError, StartupError } from "../errors"
 import type { SocketServer } from "./broadcaster"
-import { disconnectRevokedSockets } from "./revocation"
+import { startOutageMonitor } from "./outageMonitor"
+import { RedisPublisher } from "./redisPublisher"
+
+/** A connection that leaves a command unanswered for this long is replaced. */
+const REPLY_TIMEOUT_MS = 5_000
 
 /** Shares broadcasts with the other processes on `redisUrl`. Returns the function that detaches. */
 export async function attachRedisAdapter(
@@ -12,22 +15,19 @@ export async function attachRedisAdapter(
 	context: ServerContext,
 	redisUrl: string,
 ): Promise<() => void> {
-	// The adapter does not handle a rejected PUBLISH, so commands are queued during an outage.
-	const publisher = new Redis(redisUrl, { lazyConnect: true, maxRetriesPerRequest: null })
-	const subscriber = publisher.duplicate()
+	const publisher = new RedisPublisher(redisUrl, REPLY_TIMEOUT_MS, context.logger)
+	// ioredis does not handle the rejection of its own resubscription, so commands never expire.
+	const subscriber = new Redis(redisUrl, {
+		lazyConnect: true,
+		socketTimeout: REPLY_TIMEOUT_MS,
+		maxRetriesPerRequest: null,
+	})
 	const clients = [publisher, subscriber]
 	let lastError: unknown
 	for (const client of clients) client.on("error", (error) => (lastError = error))
 
 	function disconnectClients(): void {
 		for (const client of clients) client.disconnect()
-	}
-
-	async function recoverFromOutage(): Promise<void> {
-		// The reply follows the resubscription, so no later broadcast is missed.
-		await subscriber.ping()
-		io.local.emit(SYNC_REQUIRED_EVENT)
-		await disconnectRevokedSockets(context, [...io.sockets.sockets.values()])
 	}
 
 	try {
@@ -42,11 +42,9 @@ export async function attachRedisAdapter(
 		)
 	}
 
-	subscriber.on("reconnecting", () => context.logger.warn("The Redis connection is down"))
-	subscriber.on("ready", () => {
-		recoverFromOutage().catch((error: unknown) =>
-			context.logger.error({ err: error }, "Recovery from a Redis outage failed"),
-		)
-	})
-	return disconnectClients
+	const stopOutageMonitor = startOutageMonitor(io, context, publisher, subscriber)
+	return () => {
+		stopOutageMonitor()
+		disconnectClients()
+	}
 }

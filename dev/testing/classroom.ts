@@ -17,6 +17,7 @@ import {
 	connectSocket,
 	createGroup,
 	emitEvent,
+	sendMessage,
 	signUp,
 	type Account,
 	type ApiTarget,
@@ -134,4 +135,16 @@ export function runConcurrently<Result>(
 
 export function signUpMany(server: ApiTarget, role: UserRole, count: number): Promise<Account[]> {
 	return runConcurrently(count, (index) => signUp(server, role, `${role} ${index}`))
+}
+
+/** Sends `count` messages concurrently, and resolves to them in ascending `sequence`. */
+export async function sendMessages(
+	{ socket }: ConnectedAccount,
+	groupId: string,
+	count: number,
+): Promise<Message[]> {
+	const messages = await runConcurrently(count, (index) =>
+		sendMessage(socket, groupId, `Message ${index}`),
+	)
+	return messages.sort((left, right) => left.sequence - right.sequence)
 }

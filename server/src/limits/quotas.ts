@@ -73,10 +73,12 @@ export async function consumeQuotas(
 		await createQuotaRows(context.pool, keys)
 		return consumeQuotas(context, quotas, points)
 	}
-	const exceeded = rows.find((row) => row.remainingPoints < Math.max(points, 1))
-	if (exceeded) {
-		const retryAfterMs = exceeded.expiresAt.getTime() - now.getTime()
-		throw createRateLimitError(rateLimits, exceeded.name, retryAfterMs)
+	// Which quota a refusal names must not depend on `points`, or it would reveal the miss count.
+	const smallestRemainder = Math.max(0, Math.min(...rows.map((row) => row.remainingPoints)))
+	const limitingQuota = rows.find((row) => row.remainingPoints <= smallestRemainder)
+	if (limitingQuota && smallestRemainder < Math.max(points, 1)) {
+		const retryAfterMs = limitingQuota.expiresAt.getTime() - now.getTime()
+		throw createRateLimitError(rateLimits, limitingQuota.name, retryAfterMs)
 	}
 }
 

@@ -20,16 +20,16 @@ const OFFENSIVE_SUBSTRINGS = `
 	skank smeg smut sperm spaz spunk ss88 stab std stfu suck suk sux sxy tard teat thug trann turd twat
 	twt vag wank weed whre wnk wtf xxx`
 
-// Without a digit no word is issued, so these matter in spellings such as "st3v3n" and "sarah7".
+// Without a digit no word is issued, so these matter in spellings such as "st3v3n" and "sara9b".
 const NAME_PREFIXES = `
-	sabah saber sacha saeed safaa sagar sahar saker samad samah samar sameer sameh samer sammy samra
-	sanaa sanam sancha sander sandra sandy sanja sanna sanne santa sanya sarah saran sarra sascha sasha
-	satya sauer saurav savage sawyer sayed seamus seana seema senna serena serge serhat seward shah
-	shane shana shanna shant shara sharma sharp shaun shawn shay sheba sheena sherry shreya shweta smart
-	smyth sneha snyder spence stacey stacy stark steen stefan stepan steph stern steve stuart summer
-	sunny suresh surya susan sutter suzy svea sven swan tabby tahar takeru tamar tamas tamer tammy tamra
-	tanaka tanja tanner tanya tarah tarek taryn tarun tasha tatum teagan teddy tegan tejas teresa terra
-	terry tessa thanh thea thang tracey tracy trent trever trudy tucker turner tyree tyrese`
+	saad saba saber sacha saeed safa sagar sage sahar saker sam sana sancha sander sandra sandy sanja
+	sanna sanne santa sanya sara sarra sascha sasha satya sauer saurav savage sawyer sayed seamus
+	sean seb seema sejun senna serena serge serhat seth seward shad shah shana shane shanna shant
+	shara sharma sharp shaun shawn shay shea sheba sheena sherry shreya shweta sky smart smyth sneha
+	snyder spence stacey stacy stan stark steen stefan stepan steph stern steve stuart sue summer
+	sung sunny suresh surya susan sutter suzy svea sven swan syed tabby tahar takeru tam tanaka tanja
+	tanner tanya tara tarek tarun taryn tasha tatum teagan ted tegan tejas teresa terra terry tess
+	tex thang thanh thea tracey tracy trent trever trey trudy tucker turner tye tyra tyree tyrese`
 
 function createAlternation(wordList: string): string {
 	return wordList

@@ -11,9 +11,12 @@ export function drawRandomCharacters(length: number): string {
 	return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join("")
 }
 
-/** The digit lets `parseCodeList` distinguish a code from a name such as "teresa". */
+/**
+ * A digit and a second letter let `parseCodeList` distinguish a code from a name such as "teresa"
+ * and from a student number such as "s23456".
+ */
 export function isIssuableCode(code: string): boolean {
-	return /\d/.test(code) && !containsBlockedWord(code)
+	return /\d/.test(code) && /.[a-z]/.test(code) && !containsBlockedWord(code)
 }
 
 /** Uses rejection sampling, so the result is uniform over the issuable codes. */

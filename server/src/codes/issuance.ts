@@ -1,6 +1,6 @@
 import type { UserRole } from "@chalkpost/protocol"
-import type { Caller } from "../accounts/authentication"
-import { lockUser, updateUser } from "../accounts/users"
+import { lockCaller, type Caller } from "../accounts/authentication"
+import { updateUser } from "../accounts/users"
 import type { ServerContext } from "../context"
 import type { Database, UserRow } from "../database/schema"
 import { ApiError } from "../errors"
@@ -48,7 +48,7 @@ export async function replaceCode(
 	)
 	const now = context.clock.getCurrentTime()
 	return context.database.transaction().execute(async (transaction) => {
-		const user = await lockUser(transaction, caller.id)
+		const user = await lockCaller(transaction, caller)
 		const issued = await issueCode(context.codeGenerator, user.role, (code) =>
 			transaction
 				.insertInto("memberCodes")

@@ -26,6 +26,8 @@ export class RedisPublisher extends Redis {
 
 	override async publish(channel: string | Buffer, message: string | Buffer): Promise<number> {
 		try {
+			// Despite enableOfflineQueue, ioredis buffers PUBLISH during an unanswered handshake.
+			if (this.status !== "ready") throw new Error(`The connection status is ${this.status}`)
 			const receiverCount = await super.publish(channel, message)
 			if (this.isFailing) this.logger.info("Redis publishing has resumed")
 			this.isFailing = false

@@ -1,4 +1,4 @@
-import type { Plan, PlanLimits } from "./entities"
+import type { Plan, PlanLimits, UserRole } from "./entities"
 import { BYTES_PER_MEGABYTE } from "./limits"
 
 export const PLAN_LIMITS: Record<Plan, PlanLimits> = {
@@ -24,6 +24,8 @@ export const PLAN_LIMITS: Record<Plan, PlanLimits> = {
 		scheduledMute: true,
 	},
 }
+
+export const INITIAL_PLAN_BY_ROLE: Record<UserRole, Plan> = { teacher: "standard", student: "free" }
 
 export interface Subscription {
 	plan: Plan

@@ -1,4 +1,10 @@
-import type { Plan, SignUpRequest, SignUpResponse, UserRole } from "@chalkpost/protocol"
+import {
+	INITIAL_PLAN_BY_ROLE,
+	type Plan,
+	type SignUpRequest,
+	type SignUpResponse,
+	type UserRole,
+} from "@chalkpost/protocol"
 import { issueCode } from "../codes/issuance"
 import type { ServerContext } from "../context"
 import { prepareStatement } from "../database/queries"
@@ -6,8 +12,6 @@ import type { UserRow } from "../database/schema"
 import { consumeQuotas } from "../limits/quotas"
 import { generateRecoveryKey, generateToken } from "./secrets"
 import { serializeUser, USER_COLUMNS } from "./users"
-
-const INITIAL_PLAN_BY_ROLE: Record<UserRole, Plan> = { teacher: "standard", student: "free" }
 
 // One statement, so a code collision inserts nothing and returns no row.
 const insertAccount = prepareStatement<

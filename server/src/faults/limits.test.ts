@@ -10,11 +10,11 @@ import {
 	createClassroom,
 	runConcurrently,
 	signInAgain,
-	signUpMany,
 	startSuiteServer,
 } from "@chalkpost/dev/testing/classroom"
 import { startUpload, uploadAttachment } from "@chalkpost/dev/testing/uploads"
 import { expect, test } from "vitest"
+import { signUp } from "../accounts/signUp"
 import { DEFAULT_RATE_LIMITS } from "../limits/rateLimits"
 
 const server = await startSuiteServer({ config: { rateLimits: DEFAULT_RATE_LIMITS } })
@@ -101,7 +101,10 @@ test("a request has at most 200 codes", async () => {
 test("a group has at most 1,000 members", async () => {
 	const { owner, group, groupPath } = await createClassroom(server)
 	async function addStudents(count) {
-		const codes = (await signUpMany(server, "student", count)).map(({ user }) => user.code)
+		const accounts = await runConcurrently(count, (index) =>
+			signUp(server.context, `address ${index}`, { role: "student", displayName: "Zoe" }),
+		)
+		const codes = accounts.map(({ user }) => user.code)
 		return sendRequest(owner, "POST", `${groupPath}/members`, { codes })
 	}
 	for (let count = group.memberCount; count < 1_000; count += 50)

@@ -30,6 +30,8 @@ export interface ConnectionListener {
 export interface Connection {
 	store: StoreApi<ConnectionState>
 	open(listener: ConnectionListener): void
+	/** Throws while offline. Guards an `operation` whose failure would leave its outcome unknown. */
+	assertReachable(operation: string): void
 	/** Resolves to the acknowledgement's fields, or rejects with a `ClientError`. Never buffers. */
 	emitEvent<Name extends ClientEventName>(
 		name: Name,
@@ -112,6 +114,11 @@ export function createConnection(
 	return {
 		store,
 		open,
+		assertReachable(operation) {
+			if (store.getState().status === "offline") {
+				throw new ClientError("network", `Cannot run ${operation} while offline`)
+			}
+		},
 		async emitEvent(name, payload) {
 			if (!socket.connected)
 				throw new ClientError("network", `Cannot emit ${name} while disconnected`)

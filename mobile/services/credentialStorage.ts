@@ -58,7 +58,10 @@ export function createCredentialStorage({
 	}
 
 	return {
-		readCredentials: () => enqueueTask(() => readSecret<Credentials>(CREDENTIALS_KEY)),
+		async readCredentials() {
+			const value = await enqueueTask(() => readSecret<Partial<Credentials>>(CREDENTIALS_KEY))
+			return value?.user?.id ? (value as Credentials) : null
+		},
 		writeCredentials: (credentials) =>
 			enqueueTask(() => writeSecret(CREDENTIALS_KEY, credentials)).catch(throwStorageError),
 		async revokeToken(token) {

@@ -39,6 +39,11 @@ export async function downloadAttachment(
 			}
 			await localFiles.appendBytes(temporaryPath, new Uint8Array(bytes)).catch(throwStorageError)
 		}
+		// If `directory` was deleted between two ranges, the file holds only the later ones.
+		const temporaryUri = await localFiles.getFileUri(temporaryPath)
+		if (!temporaryUri || (await localFiles.getFileSize(temporaryUri)) !== sizeBytes) {
+			throw new ClientError("storage_failed", `Download ${attachment.id} was stored incompletely`)
+		}
 		await localFiles.moveFile(temporaryPath, path).catch(throwStorageError)
 	}
 

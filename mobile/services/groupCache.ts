@@ -1,4 +1,5 @@
-import { MESSAGE_PAGE_SIZE, type Message } from "@chalkpost/protocol"
+import { groupSummarySchema, MESSAGE_PAGE_SIZE, type Message } from "@chalkpost/protocol"
+import { z } from "zod"
 import { shallow } from "zustand/vanilla/shallow"
 import { ignoreError } from "../helpers/clientError"
 import type { GroupDetailFields, GroupsById, GroupState, Timeline } from "../types/groupState"
@@ -10,6 +11,15 @@ const SEQUENCES_PER_CHUNK = 25
 interface GroupRow extends Omit<GroupState, "detail" | "timeline">, Omit<Timeline, "messages"> {
 	chunkKeys: string[]
 }
+
+const groupRowSchema: z.ZodType<GroupRow> = z.object({
+	summary: groupSummarySchema,
+	isStale: z.boolean(),
+	isReadPending: z.boolean(),
+	cursor: z.int().nullable(),
+	hasOlder: z.boolean(),
+	chunkKeys: z.array(z.string()),
+})
 
 export interface GroupCache {
 	loadGroups(): Promise<GroupsById>
@@ -46,10 +56,12 @@ function serializeGroup({ detail, timeline, ...state }: GroupState): Map<string,
 	])
 }
 
+/** Members and messages are not validated individually, which would delay the app's start. */
 function deserializeGroup(groupRow: GroupRow, rows: Map<string, unknown>): GroupState {
 	const { cursor, hasOlder, chunkKeys, ...state } = groupRow
-	const detail = (rows.get(`${state.summary.id}:detail`) ?? null) as GroupDetailFields | null
-	const timeline = chunkKeys.every((key) => rows.has(key))
+	const detailRow = rows.get(`${state.summary.id}:detail`) as GroupDetailFields | null | undefined
+	const detail = Array.isArray(detailRow?.members) ? detailRow : null
+	const timeline = chunkKeys.every((key) => Array.isArray(rows.get(key)))
 		? { cursor, hasOlder, messages: chunkKeys.flatMap((key) => rows.get(key) as Message[]) }
 		: { cursor: null, hasOlder: false, messages: [] }
 	return { ...state, detail, timeline, isStale: state.isStale || !detail }
@@ -61,14 +73,19 @@ export function createGroupCache(storage: UserStorage): GroupCache {
 
 	return {
 		async loadGroups() {
-			const rows =
-				(await storage.readSection("cache").catch(ignoreError)) ?? new Map<string, unknown>()
 			const groups: GroupsById = {}
+			const rows = await storage.readSection("cache").catch(ignoreError)
+			if (!rows) {
+				// Rows with unknown keys would outlive the deletion of their messages and groups.
+				await storage.clearRows("cache").catch(ignoreError)
+				return groups
+			}
 			for (const [key, value] of rows) {
 				const [groupId = "", rowKind] = key.split(":")
 				const storedRows = storedRowsByGroup.get(groupId) ?? new Map<string, unknown>()
 				storedRowsByGroup.set(groupId, storedRows.set(key, value))
-				if (rowKind === "group") groups[groupId] = deserializeGroup(value as GroupRow, rows)
+				const groupRow = rowKind === "group" && groupRowSchema.safeParse(value).data
+				if (groupRow) groups[groupId] = deserializeGroup(groupRow, rows)
 			}
 			for (const groupId of storedRowsByGroup.keys()) {
 				if (!groups[groupId]) this.saveGroup(groupId, undefined)

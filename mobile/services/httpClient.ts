@@ -46,9 +46,10 @@ function createResponseError(response: AxiosResponse<unknown>): ClientError {
 	return new ClientError(reason ?? "service_unavailable", `The response has status ${status}`)
 }
 
+/** Aborting `authentication.signal` cancels every running and later request. */
 export function createHttpClient(
 	baseURL: string,
-	authentication?: { token: string; onUnauthorized?: () => void },
+	authentication?: { token: string; signal?: AbortSignal; onUnauthorized?: () => void },
 ): SendRequest {
 	const client = axios.create({
 		baseURL,
@@ -57,22 +58,27 @@ export function createHttpClient(
 	})
 
 	return async <Body>(method: string, url: string, options: RequestOptions = {}): Promise<Body> => {
-		const { signal, onProgress, ...config } = options
+		const { signal: requestSignal, onProgress, ...config } = options
+		const signals = [requestSignal, authentication?.signal]
+		const isCancelled = (): boolean => signals.some((signal) => signal?.aborted)
 		// axios's own `timeout` covers the whole call on Android, which would cut off long transfers.
 		const controller = new AbortController()
 		const abortRequest = (): void => controller.abort()
 		let timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS)
 		const isUpload = config.data instanceof FormData
+		let isSettled = false
 
 		function handleProgress({ progress = 0 }: AxiosProgressEvent): void {
+			// axios throttles progress events, so one can still arrive after the response.
+			if (isSettled) return
 			clearTimeout(timer)
 			const isUploaded = isUpload && progress >= 1
 			timer = setTimeout(abortRequest, isUploaded ? UPLOAD_RESPONSE_TIMEOUT_MS : REQUEST_TIMEOUT_MS)
 			onProgress?.(progress)
 		}
 
-		if (signal?.aborted) abortRequest()
-		signal?.addEventListener("abort", abortRequest)
+		if (isCancelled()) abortRequest()
+		for (const signal of signals) signal?.addEventListener("abort", abortRequest)
 		const response = await client
 			.request<Body>({
 				...config,
@@ -83,12 +89,13 @@ export function createHttpClient(
 				onDownloadProgress: config.responseType ? handleProgress : undefined,
 			})
 			.catch((error: unknown) => {
-				const abortReason = signal?.aborted ? "cancelled" : "timeout"
+				const abortReason = isCancelled() ? "cancelled" : "timeout"
 				throw new ClientError(controller.signal.aborted ? abortReason : "network", String(error))
 			})
 			.finally(() => {
+				isSettled = true
 				clearTimeout(timer)
-				signal?.removeEventListener("abort", abortRequest)
+				for (const signal of signals) signal?.removeEventListener("abort", abortRequest)
 			})
 
 		if (response.status >= 300) {

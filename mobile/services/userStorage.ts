@@ -12,13 +12,22 @@ export type StorageRow = [key: string, value: unknown]
 
 /** One user's JSON rows. Operations run in call order. */
 export interface UserStorage {
-	readSection<Value>(section: StorageSection): Promise<Map<string, Value>>
+	/** The value of a row that is not valid JSON is undefined. */
+	readSection(section: StorageSection): Promise<Map<string, unknown>>
 	/** If the write fails, evicts the cache and tries once more. Has no effect after the abort. */
 	writeRows(section: StorageSection, rows: StorageRow[]): Promise<void>
 	/** Deletes `section`, or every section if it is omitted. */
 	clearRows(section?: StorageSection): Promise<void>
 	/** Increases whenever the cache is evicted. */
 	getEvictionCount(): number
+}
+
+function parseRow(json: string | null): unknown {
+	try {
+		return JSON.parse(json ?? "")
+	} catch {
+		return undefined
+	}
 }
 
 export function createUserStorage(
@@ -53,18 +62,12 @@ export function createUserStorage(
 	}
 
 	return {
-		readSection: <Value>(section: StorageSection) =>
+		readSection: (section) =>
 			enqueueTask(async () => {
 				const keys = await listKeys(section)
-				const values = new Map<string, Value>()
-				for (const [key, json] of keys.length > 0 ? await storage.multiGet(keys) : []) {
-					try {
-						values.set(key.slice(getKeyPrefix(section).length), JSON.parse(json ?? "") as Value)
-					} catch {
-						// A corrupt row must not hide the other rows.
-					}
-				}
-				return values
+				const rows = keys.length > 0 ? await storage.multiGet(keys) : []
+				const prefixLength = getKeyPrefix(section).length
+				return new Map(rows.map(([key, json]) => [key.slice(prefixLength), parseRow(json)]))
 			}),
 		async writeRows(section, rows) {
 			if (signal.aborted) return

@@ -1,7 +1,7 @@
 import type { UpdateProfileRequest, User } from "@chalkpost/protocol"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { shallow } from "zustand/vanilla/shallow"
-import { ClientError, ignoreError } from "../helpers/clientError"
+import { getFailure, ignoreError } from "../helpers/clientError"
 import { createSerialQueue } from "../helpers/serialQueue"
 import type { Credentials, CredentialStorage } from "../services/credentialStorage"
 import type { LocalFile } from "../types/files"
@@ -15,7 +15,7 @@ export interface Account {
 	updateProfile(changes: UpdateProfileRequest): Promise<void>
 	setAvatar(file: LocalFile | null): Promise<void>
 	replaceCode(): Promise<void>
-	/** Signs every other device out. If it rejects after sending, `recoveryKey` stays null. */
+	/** Signs every other device out. If its outcome is unknown, `recoveryKey` stays null. */
 	replaceRecoveryKey(): Promise<void>
 }
 
@@ -26,7 +26,8 @@ export function createAccount(
 ): Account {
 	const store = createStore<AccountState>(() => initialState)
 	const enqueueTask = createSerialQueue()
-	let changeCount = 0
+	let requestCount = 0
+	let appliedRequestIndex = 0
 
 	async function persistState(state: AccountState): Promise<void> {
 		if (!signal.aborted) await credentialStorage.writeCredentials({ ...state, token })
@@ -40,17 +41,18 @@ export function createAccount(
 	function changeUser(sendChange: () => Promise<User>): Promise<void> {
 		return enqueueTask(async () => {
 			const user = await sendChange()
-			changeCount++
+			appliedRequestIndex = ++requestCount
 			await updateState({ user })
 		})
 	}
 
 	async function refreshUser(): Promise<void> {
-		const initialChangeCount = changeCount
+		const requestIndex = ++requestCount
 		const user = await api.getUser()
-		// A response that predates a change must not bring back the previous code or name.
-		if (changeCount === initialChangeCount && !shallow(user, store.getState().user))
-			await updateState({ user })
+		// A slow response must not bring back the previous code, name or plan.
+		if (requestIndex < appliedRequestIndex) return
+		appliedRequestIndex = requestIndex
+		if (!shallow(user, store.getState().user)) await updateState({ user })
 	}
 
 	return {
@@ -66,9 +68,7 @@ export function createAccount(
 			}),
 		replaceRecoveryKey: () =>
 			enqueueTask(async () => {
-				if (connection.store.getState().status === "offline") {
-					throw new ClientError("network", "Cannot replace the recovery key while offline")
-				}
+				connection.assertReachable("replaceRecoveryKey")
 				// The response can be lost after the server has revoked the stored key.
 				const { recoveryKey } = store.getState()
 				store.setState({ recoveryKey: null })
@@ -76,7 +76,10 @@ export function createAccount(
 					store.setState({ recoveryKey })
 					throw error
 				})
-				await updateState(await api.replaceRecoveryKey())
+				await api.replaceRecoveryKey().then(updateState, async (error: unknown) => {
+					if (getFailure(error).reason === "rate_limited") await updateState({ recoveryKey })
+					throw error
+				})
 			}),
 	}
 }

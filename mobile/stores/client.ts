@@ -6,7 +6,8 @@ import {
 	type SignUpResponse,
 } from "@chalkpost/protocol"
 import { createStore, type StoreApi } from "zustand/vanilla"
-import { ignoreError } from "../helpers/clientError"
+import { getFailure, ignoreError, isTransientFailure } from "../helpers/clientError"
+import { createSerialQueue } from "../helpers/serialQueue"
 import type { ClientDependencies } from "../services/adapters"
 import { createCredentialStorage, type Credentials } from "../services/credentialStorage"
 import { createHttpClient } from "../services/httpClient"
@@ -48,6 +49,10 @@ export function createClient(dependencies: ClientDependencies): Client {
 	const store = createStore<AuthState>(() => ({ status: "loading" }))
 	const credentialStorage = createCredentialStorage(dependencies)
 	const sendRequest = createHttpClient(dependencies.apiUrl)
+	// Changes of the auth state never interleave, so a slow one cannot overwrite a later one.
+	const enqueueTransition = createSerialQueue()
+	/** Resolves to whether the server may have applied a deletion request of the session. */
+	const deletionOutcomes = new WeakMap<Session, Promise<boolean>>()
 
 	function getSession(): Session | undefined {
 		const state = store.getState()
@@ -63,27 +68,35 @@ export function createClient(dependencies: ClientDependencies): Client {
 		store.setState({ status: "signed_out", expiredAccount }, true)
 	}
 
+	/** Account deletion revokes the token before it responds, and its response can be lost. */
+	async function expireSession(session: Session): Promise<void> {
+		const isDeleted = await deletionOutcomes.get(session)
+		await enqueueTransition(async () => {
+			if (getSession() !== session) return
+			await endSession(session, isDeleted ? null : session.account.store.getState())
+		})
+	}
+
 	async function startSession(
 		credentials: Credentials & { token: string },
 		flags: { isNewAccount: boolean; isPersisted: boolean },
 	): Promise<Session> {
-		const session: Session = await openSession(dependencies, credentialStorage, credentials, () => {
-			void endSession(session, session.account.store.getState())
-		})
 		getSession()?.close()
+		const session: Session = await openSession(dependencies, credentialStorage, credentials, () => {
+			void expireSession(session)
+		})
 		store.setState({ status: "signed_in", session, ...flags }, true)
 		return session
 	}
 
-	async function acceptCredentials(
-		credentials: SignUpResponse,
-		isNewAccount: boolean,
-	): Promise<Session> {
-		const isPersisted = await credentialStorage.writeCredentials(credentials).then(
-			() => true,
-			() => false,
-		)
-		return startSession(credentials, { isNewAccount, isPersisted })
+	function acceptCredentials(credentials: SignUpResponse, isNewAccount: boolean): Promise<Session> {
+		return enqueueTransition(async () => {
+			const isPersisted = await credentialStorage.writeCredentials(credentials).then(
+				() => true,
+				() => false,
+			)
+			return startSession(credentials, { isNewAccount, isPersisted })
+		})
 	}
 
 	async function restoreSession(): Promise<void> {
@@ -109,11 +122,11 @@ export function createClient(dependencies: ClientDependencies): Client {
 				onNetworkChange: retryRevocations,
 				onForegroundChange: retryRevocations,
 			})
-			const restoration = restoreSession().then(retryRevocations)
+			void enqueueTransition(restoreSession).then(retryRevocations)
 			return () => {
 				clearInterval(retryTimer)
 				unsubscribe()
-				void restoration.then(() => getSession()?.close())
+				void enqueueTransition(() => Promise.resolve(getSession()?.close()))
 			}
 		},
 
@@ -129,18 +142,35 @@ export function createClient(dependencies: ClientDependencies): Client {
 		},
 
 		async signOut() {
-			const session = getSession()
-			if (!session) return
-			// If the credentials cannot be deleted, the user stays signed in and sees the error.
-			await credentialStorage.writeCredentials(null)
-			await Promise.all([endSession(session, null), credentialStorage.revokeToken(session.token)])
+			const state = store.getState()
+			if (state.status !== "signed_in") return
+			const { session, isPersisted } = state
+			await enqueueTransition(async () => {
+				// If stored credentials cannot be deleted, the user stays signed in and sees the error.
+				if (isPersisted) await credentialStorage.writeCredentials(null)
+				session.close()
+				await credentialStorage.revokeToken(session.token)
+				await endSession(session, null)
+			})
 		},
 
 		async deleteAccount() {
 			const session = getSession()
 			if (!session) return
-			await session.api.deleteUser()
-			await endSession(session, null)
+			session.connection.assertReachable("deleteAccount")
+			const previousOutcome = deletionOutcomes.get(session) ?? false
+			const request = session.api.deleteUser()
+			const outcome = request.then(
+				() => true,
+				(error: unknown) => isTransientFailure(getFailure(error)) || previousOutcome,
+			)
+			deletionOutcomes.set(session, outcome)
+			await request.catch(async (error: unknown) => {
+				// A repeated request finds the token revoked if only the previous response was lost.
+				const isRevoked = getFailure(error).reason === "unauthorized"
+				if (!isRevoked || !(await previousOutcome)) throw error
+			})
+			await expireSession(session)
 		},
 	}
 }

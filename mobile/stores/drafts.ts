@@ -17,8 +17,10 @@ export interface Drafts {
 
 export async function loadDrafts({ storage }: SessionContext): Promise<Drafts> {
 	const drafts = new Map<string, Draft>()
-	const storedTexts = await storage.readSection<string>("drafts").catch(ignoreError)
-	storedTexts?.forEach((text, groupId) => drafts.set(groupId, { text, file: null }))
+	const storedTexts = await storage.readSection("drafts").catch(ignoreError)
+	for (const [groupId, text] of storedTexts ?? []) {
+		if (typeof text === "string") drafts.set(groupId, { text, file: null })
+	}
 	return {
 		getDraft: (groupId) => drafts.get(groupId) ?? EMPTY_DRAFT,
 		saveDraft(groupId, draft) {

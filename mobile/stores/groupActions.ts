@@ -1,6 +1,7 @@
 import type {
 	AddMemberResult,
 	CreateGroupRequest,
+	GroupDetail,
 	Message,
 	UpdateGroupRequest,
 	UpdateMemberRequest,
@@ -61,6 +62,12 @@ export function createGroupActions(
 		return result
 	}
 
+	async function changeGroup(groupId: string, request: Promise<GroupDetail>): Promise<void> {
+		const receiveGroup = groups.beginRequest()
+		receiveGroup(await request)
+		synchronizer.scheduleRefresh(groupId)
+	}
+
 	return {
 		async createGroup(request) {
 			const group = await api.createGroup(request)
@@ -68,10 +75,8 @@ export function createGroupActions(
 			synchronizer.scheduleRefresh(group.id)
 			return group.id
 		},
-		updateGroup: async (groupId, changes) =>
-			groups.receiveGroup(await refreshAfter(groupId, api.updateGroup(groupId, changes))),
-		setGroupIcon: async (groupId, file) =>
-			groups.receiveGroup(await refreshAfter(groupId, api.setGroupIcon(groupId, file))),
+		updateGroup: (groupId, changes) => changeGroup(groupId, api.updateGroup(groupId, changes)),
+		setGroupIcon: (groupId, file) => changeGroup(groupId, api.setGroupIcon(groupId, file)),
 		deleteGroup: (groupId) => exitGroup(groupId, api.deleteGroup(groupId)),
 		leaveGroup: (groupId) => exitGroup(groupId, api.removeMember(groupId, userId)),
 		isExitingGroup: (groupId) => exitingGroupIds.has(groupId),
@@ -87,10 +92,7 @@ export function createGroupActions(
 			await connection.emitEvent("pin:set", { groupId, messageId: id, pinned })
 		},
 		deleteMessage: ({ groupId, id }) => refreshAfter(groupId, api.deleteMessage(groupId, id)),
-		async loadOlderMessages(groupId) {
-			await fetchOlderMessages(context, groupId)
-			synchronizer.scheduleRefresh(groupId)
-		},
+		loadOlderMessages: (groupId) => fetchOlderMessages(context, groupId),
 		markGroupRead(groupId) {
 			groups.updateGroup(groupId, (group) =>
 				advanceReadCursor(group, group.timeline.messages.at(-1)?.sequence ?? 0),

@@ -8,7 +8,12 @@ import {
 	type ServerEventFields,
 } from "@chalkpost/protocol"
 import type { GroupDetailFields, GroupState } from "../types/groupState"
-import { applyEventToMessage, applyEventToTimeline, EMPTY_TIMELINE } from "./timeline"
+import {
+	applyEventToMessage,
+	applyEventToTimeline,
+	EMPTY_TIMELINE,
+	renameSenders,
+} from "./timeline"
 
 function revealSenderAvatar(
 	detail: GroupDetailFields,
@@ -106,7 +111,8 @@ export function applyResponse(
 	if ("members" in response) {
 		const { members, pinnedMessages, planLimits, addedByDisplayName, ...summary } = response
 		const detail = { members, pinnedMessages, planLimits, addedByDisplayName }
-		return { ...state, summary, detail, isStale: false }
+		const timeline = renameSenders(state.timeline, members)
+		return { ...state, summary, detail, timeline, isStale: false }
 	}
 	return {
 		...state,
@@ -114,6 +120,10 @@ export function applyResponse(
 		detail: held?.detail ? retainPins(held.detail, response.pinnedMessageIds) : null,
 		isStale: !held || held.isStale || held.summary.revision < response.revision,
 	}
+}
+
+export function markStale(group: GroupState): GroupState {
+	return group.isStale ? group : { ...group, isStale: true }
 }
 
 /** Moves the read cursor forward to `sequence`, ahead of the server's. */

@@ -8,7 +8,7 @@ import { createStore, type StoreApi } from "zustand/vanilla"
 import type { Failure } from "../helpers/clientError"
 import type { GroupCache } from "../services/groupCache"
 import type { GroupsById, GroupState } from "../types/groupState"
-import { advanceReadCursor, applyResponse, replayEvents } from "./groupState"
+import { advanceReadCursor, applyResponse, markStale, replayEvents } from "./groupState"
 
 export interface GroupsState {
 	groupsById: GroupsById
@@ -25,21 +25,27 @@ interface EventLog {
 	knownRevision: number
 	/** Responses up to this revision predate the user's removal. */
 	removalRevision: number
+	removalCount: number
 }
+
+type GroupResponse = GroupSummary | GroupDetail
 
 /** The client's replica of its groups. It performs no network request. */
 export interface Groups {
 	store: StoreApi<GroupsState>
 	getGroup(groupId: string): GroupState | undefined
-	/** Has no effect if the group is not held. */
+	/** Has no effect if the group is not held, or if its timeline would lose a change. */
 	updateGroup(groupId: string, update: (group: GroupState) => GroupState): void
 	/** Ignores a response that is older than the held state, so it cannot undo a lock or a removal. */
-	receiveGroup(response: GroupSummary | GroupDetail): void
+	receiveGroup(response: GroupResponse): void
+	/**
+	 * Call before a request. Returns a `receiveGroup` for its response that also detects a removal
+	 * during the request and a database restore before it.
+	 */
+	beginRequest(): (response: GroupResponse) => void
 	receiveEvent(event: ServerEvent): void
-	/** Ignores a removal at a `revision` lower than the held one. */
+	/** A group held at a higher `revision` is only marked stale: the user may have been re-added. */
 	removeGroup(groupId: string, revision: number): void
-	/** Replaces everything held about a group whose revision decreased in a database restore. */
-	resetGroup(response: GroupSummary | GroupDetail): void
 	recordRevision(groupId: string, revision: number): void
 	getKnownRevision(groupId: string): number
 	/** Whether the server is known to be ahead of the held summary. */
@@ -66,6 +72,7 @@ export async function loadGroups(userId: string, cache: GroupCache): Promise<Gro
 			eventsByRevision: new Map<number, ServerEvent>(),
 			knownRevision: getGroup(groupId)?.summary.revision ?? 0,
 			removalRevision: 0,
+			removalCount: 0,
 		}
 		eventLogs.set(groupId, eventLog)
 		return eventLog
@@ -85,20 +92,52 @@ export async function loadGroups(userId: string, cache: GroupCache): Promise<Gro
 
 	function updateGroup(groupId: string, update: (group: GroupState) => GroupState): void {
 		const held = getGroup(groupId)
-		if (held)
-			setGroup(groupId, replayEvents(update(held), getEventLog(groupId).eventsByRevision, userId))
+		if (!held) return
+		const group = replayEvents(update(held), getEventLog(groupId).eventsByRevision, userId)
+		if ((group.timeline.cursor ?? 0) >= (held.timeline.cursor ?? 0)) setGroup(groupId, group)
 	}
 
 	function removeGroup(groupId: string, revision: number): void {
-		if (revision < (getGroup(groupId)?.summary.revision ?? 0)) return
+		if (revision < (getGroup(groupId)?.summary.revision ?? 0)) {
+			return updateGroup(groupId, markStale)
+		}
 		const eventLog = getEventLog(groupId)
+		eventLog.removalCount++
 		eventLog.removalRevision = Math.max(eventLog.removalRevision, revision)
 		eventLog.eventsByRevision.clear()
 		setGroup(groupId, undefined)
 	}
 
+	function receiveGroup(response: GroupResponse): void {
+		const { eventsByRevision, removalRevision } = getEventLog(response.id)
+		if (response.revision <= removalRevision) return
+		recordRevision(response.id, response.revision)
+		const held = getGroup(response.id)
+		const group = replayEvents(applyResponse(held, response), eventsByRevision, userId)
+		// A replayed `member:changed` lacks its fields, so a stale result would undo a mute or a role.
+		const completeRevision = group.isStale ? response.revision : group.summary.revision
+		if (held && completeRevision < held.summary.revision) return
+		setGroup(response.id, advanceReadCursor(group, held?.summary.lastReadSequence ?? 0))
+	}
+
+	/** Whether `response` contradicts what was known before its request, as after a restore. */
+	function isRolledBack(
+		{ id, revision, latestMessage }: GroupResponse,
+		initialLog: EventLog,
+	): boolean {
+		const held = getGroup(id)?.summary
+		return (
+			revision < initialLog.knownRevision ||
+			revision <= initialLog.removalRevision ||
+			(revision === held?.revision && latestMessage?.id !== held.latestMessage?.id)
+		)
+	}
+
+	for (const { summary } of Object.values(groupsById)) recordRevision(summary.id, summary.revision)
+
 	return {
 		store,
+		receiveGroup,
 		getGroup,
 		updateGroup,
 		removeGroup,
@@ -117,19 +156,21 @@ export async function loadGroups(userId: string, cache: GroupCache): Promise<Gro
 			return knownRevision > (getGroup(groupId)?.summary.revision ?? removalRevision)
 		},
 
-		receiveGroup(response) {
-			const { eventsByRevision, removalRevision } = getEventLog(response.id)
-			if (response.revision <= removalRevision) return
-			recordRevision(response.id, response.revision)
-			const held = getGroup(response.id)
-			const group = replayEvents(applyResponse(held, response), eventsByRevision, userId)
-			if (held && group.summary.revision < held.summary.revision) return
-			setGroup(response.id, advanceReadCursor(group, held?.summary.lastReadSequence ?? 0))
-		},
-
-		resetGroup(response) {
-			eventLogs.delete(response.id)
-			setGroup(response.id, applyResponse(undefined, response))
+		beginRequest() {
+			const initialLogs = new Map([...eventLogs].map(([id, eventLog]) => [id, { ...eventLog }]))
+			return (response) => {
+				const initialLog = initialLogs.get(response.id)
+				if (getEventLog(response.id).removalCount > (initialLog?.removalCount ?? 0)) {
+					// If the user was re-added, the resulting revision gap causes another request.
+					recordRevision(response.id, response.revision)
+				} else if (initialLog && isRolledBack(response, initialLog)) {
+					eventLogs.delete(response.id)
+					setGroup(response.id, applyResponse(undefined, response))
+					recordRevision(response.id, response.revision)
+				} else {
+					receiveGroup(response)
+				}
+			}
 		},
 
 		receiveEvent(event) {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { getFailure, ignoreError, throwStorageError } from "../helpers/clientError"
+import { createSerialQueue } from "../helpers/serialQueue"
 import { getOutboxFilePath } from "../services/localPaths"
 import type { LocalFile } from "../types/files"
 import type { OutboxEntry } from "../types/outbox"
@@ -27,20 +28,27 @@ export interface Outbox {
 	waitUntilPersisted(): Promise<void>
 }
 
+function isOutboxEntry(value: unknown): value is OutboxEntry {
+	return typeof (value as Partial<OutboxEntry> | null | undefined)?.clientId === "string"
+}
+
 export async function loadOutbox({
 	userId,
 	storage,
 	dependencies,
+	signal,
 }: SessionContext): Promise<Outbox> {
 	const { localFiles, generateUuid } = dependencies
 	// Each entry is its own row, so entries that cannot be read now are never overwritten.
-	const storedEntries = await storage.readSection<OutboxEntry>("outbox").catch(ignoreError)
+	const storedEntries = await storage.readSection("outbox").catch(ignoreError)
 	const store = createStore<OutboxState>(() => ({
-		entries: [...(storedEntries?.values() ?? [])].sort(
-			(left, right) => left.queuedAt - right.queuedAt,
-		),
+		entries: [...(storedEntries?.values() ?? [])]
+			.filter(isOutboxEntry)
+			.sort((left, right) => left.queuedAt - right.queuedAt),
 		uploadProgress: {},
 	}))
+	// A message must not overtake an earlier one whose file is still being copied.
+	const enqueueTask = createSerialQueue()
 	let lastWrite = Promise.resolve()
 
 	function getEntry(clientId: string): OutboxEntry | undefined {
@@ -74,35 +82,48 @@ export async function loadOutbox({
 		return { status: "sending", failure: null, deadline: Date.now() + SEND_TIMEOUT_MS }
 	}
 
+	/** The system can purge a picker's cache directory at any time. */
+	async function copyFile(file: LocalFile, clientId: string): Promise<void> {
+		const path = getOutboxFilePath(userId, clientId)
+		try {
+			await localFiles.importFile(file.uri, path)
+			if (signal.aborted) throw new Error("The session ended during the copy")
+		} catch (error) {
+			await localFiles.deletePath(path).catch(ignoreError)
+			throwStorageError(error)
+		}
+	}
+
+	async function addEntry(
+		groupId: string,
+		text: string | null,
+		file?: LocalFile | null,
+	): Promise<void> {
+		const clientId = generateUuid()
+		if (file) await copyFile(file, clientId)
+		const { entries } = store.getState()
+		const entry: OutboxEntry = {
+			clientId,
+			groupId,
+			text,
+			file: file
+				? { fileName: file.fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes }
+				: null,
+			attachmentId: null,
+			queuedAt: Math.max(Date.now(), (entries.at(-1)?.queuedAt ?? 0) + 1),
+			...createSendingFields(),
+		}
+		persistEntry(entry)
+		store.setState({ entries: [...entries, entry] })
+	}
+
 	return {
 		store,
 		getEntry,
 		updateEntry,
 		waitUntilPersisted: () => lastWrite,
 		retryMessage: (clientId) => updateEntry(clientId, createSendingFields()),
-
-		async enqueueMessage(groupId, text, file) {
-			const clientId = generateUuid()
-			// The system can purge a picker's cache directory at any time.
-			if (file)
-				await localFiles
-					.importFile(file.uri, getOutboxFilePath(userId, clientId))
-					.catch(throwStorageError)
-			const { entries } = store.getState()
-			const entry: OutboxEntry = {
-				clientId,
-				groupId,
-				text,
-				file: file
-					? { fileName: file.fileName, mimeType: file.mimeType, sizeBytes: file.sizeBytes }
-					: null,
-				attachmentId: null,
-				queuedAt: Math.max(Date.now(), (entries.at(-1)?.queuedAt ?? 0) + 1),
-				...createSendingFields(),
-			}
-			persistEntry(entry)
-			store.setState({ entries: [...entries, entry] })
-		},
+		enqueueMessage: (groupId, text, file) => enqueueTask(() => addEntry(groupId, text, file)),
 
 		removeEntry(clientId) {
 			const entry = getEntry(clientId)

@@ -10,7 +10,7 @@ import type { SessionContext } from "./sessionContext"
  * entry fails or is removed. While it progresses, the deadlines of its group's entries are paused.
  */
 export async function uploadEntryFile(
-	{ userId, api, dependencies, signal }: SessionContext,
+	{ userId, api, dependencies }: SessionContext,
 	outbox: Outbox,
 	{ clientId, groupId }: OutboxEntry,
 	file: FileMetadata,
@@ -19,7 +19,7 @@ export async function uploadEntryFile(
 	let lastProgressTime = Date.now()
 
 	function abortUnlessSending(): void {
-		if (signal.aborted || outbox.getEntry(clientId)?.status !== "sending") controller.abort()
+		if (outbox.getEntry(clientId)?.status !== "sending") controller.abort()
 	}
 
 	function recordProgress(fraction: number): void {
@@ -37,7 +37,6 @@ export async function uploadEntryFile(
 	}
 
 	const unsubscribe = outbox.store.subscribe(abortUnlessSending)
-	signal.addEventListener("abort", abortUnlessSending)
 	try {
 		const uri = await dependencies.localFiles.getFileUri(getOutboxFilePath(userId, clientId))
 		if (!uri)
@@ -51,9 +50,6 @@ export async function uploadEntryFile(
 		return attachment.id
 	} finally {
 		unsubscribe()
-		signal.removeEventListener("abort", abortUnlessSending)
-		// axios throttles progress events, so one can still arrive after the response.
-		controller.abort()
 		const { [clientId]: _fraction, ...uploadProgress } = outbox.store.getState().uploadProgress
 		outbox.store.setState({ uploadProgress })
 	}

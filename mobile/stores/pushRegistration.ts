@@ -24,6 +24,7 @@ export function startPushRegistration(
 
 	async function updateRegistration(): Promise<void> {
 		let permission = await push.getPermissionStatus()
+		if (signal.aborted) return
 		const isPermissionNeeded =
 			hasGroups(groups.store.getState()) && account.store.getState().user.pushEnabled
 		if (permission === "undetermined" && isPermissionNeeded && !hasRequestedPermission) {
@@ -32,7 +33,7 @@ export function startPushRegistration(
 		}
 		store.setState({ permission })
 		const pushToken = permission === "granted" ? await push.getToken() : null
-		if (!pushToken || pushToken.token === registeredToken || signal.aborted) return
+		if (!pushToken || pushToken.token === registeredToken) return
 		await api.registerPushToken(pushToken)
 		registeredToken = pushToken.token
 	}

@@ -4,14 +4,14 @@ import type { Billing, ClientDependencies } from "../services/adapters"
 import { createApi } from "../services/api"
 import { createConnection } from "../services/connection"
 import type { Credentials, CredentialStorage } from "../services/credentialStorage"
-import { downloadAttachment } from "../services/downloads"
 import { createGroupCache } from "../services/groupCache"
 import { createHttpClient, type TransferOptions } from "../services/httpClient"
 import { getDownloadDirectory, getUserDirectory } from "../services/localPaths"
 import { createUserStorage } from "../services/userStorage"
 import type { LocalFile } from "../types/files"
 import { createAccount, type Account } from "./account"
-import { deleteLocalCopies } from "./downloadCleanup"
+import { downloadMessageAttachment } from "./attachmentDownload"
+import { deleteFilesOfGroup, deleteLocalCopies } from "./downloadCleanup"
 import { EMPTY_DRAFT, loadDrafts, type Drafts } from "./drafts"
 import { createGroupActions, type GroupActions } from "./groupActions"
 import { loadGroups } from "./groups"
@@ -37,7 +37,7 @@ export interface Session extends SessionContext {
 		attachment: Attachment,
 		options: TransferOptions,
 	): Promise<LocalFile>
-	/** Closes the socket and stops every timer and storage write. */
+	/** Closes the socket and stops every request, timer and storage write. */
 	close(): void
 	/** "cache" keeps the outbox and the drafts. */
 	deleteLocalData(scope: "cache" | "all"): Promise<void>
@@ -60,7 +60,7 @@ export async function openSession(
 	}
 
 	const api = createApi(
-		createHttpClient(dependencies.apiUrl, { token, onUnauthorized: handleUnauthorized }),
+		createHttpClient(dependencies.apiUrl, { token, signal, onUnauthorized: handleUnauthorized }),
 		localFiles,
 	)
 	const connection = createConnection(dependencies, token, signal)
@@ -77,7 +77,14 @@ export async function openSession(
 
 	groups.subscribeToRemovals(({ id }) => {
 		drafts.saveDraft(id, EMPTY_DRAFT)
-		void deleteLocalCopies(localFiles, getDownloadDirectory(userId, id))
+		deleteFilesOfGroup(context, id)
+	})
+	// `planLimits` follows the owner's plan, whose change raises no revision.
+	account.store.subscribe(({ user }, previousState) => {
+		if (user.plan === previousState.user.plan) return
+		for (const { summary } of Object.values(groups.store.getState().groupsById)) {
+			if (summary.ownerId === userId) void synchronizer.refreshGroup(summary.id)
+		}
 	})
 	connection.open({
 		onEvent: (event) => synchronizer.receiveEvent(event),
@@ -98,14 +105,7 @@ export async function openSession(
 		pushPermissionStore,
 		groupActions: createGroupActions(context, synchronizer),
 		billing: dependencies.createBilling(api),
-		downloadAttachment: (groupId, messageId, attachment, options) =>
-			downloadAttachment(
-				api,
-				dependencies,
-				getDownloadDirectory(userId, groupId, messageId),
-				attachment,
-				options,
-			),
+		downloadAttachment: (...parameters) => downloadMessageAttachment(context, ...parameters),
 		close: () => controller.abort(),
 		async deleteLocalData(scope) {
 			await storage.clearRows(scope === "all" ? undefined : "cache").catch(ignoreError)

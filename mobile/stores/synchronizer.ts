@@ -3,6 +3,7 @@ import { getFailure } from "../helpers/clientError"
 import { createRetryingTask, type RetryingTask } from "../helpers/retryingTask"
 import { deleteFilesOfDeletedMessages } from "./downloadCleanup"
 import { fetchGroupChanges, fetchGroupList, isTimelineBehind } from "./groupFetches"
+import { markStale } from "./groupState"
 import type { SessionContext } from "./sessionContext"
 
 /** Decides when the replica is fetched. No method rejects: failed fetches are retried. */
@@ -53,9 +54,10 @@ export function createSynchronizer(context: SessionContext): Synchronizer {
 
 	const listTask = createRetryingTask(
 		async () => {
-			await fetchGroupList(context)
+			const listedIds = await fetchGroupList(context)
+			const heldIds = Object.keys(groups.store.getState().groupsById)
 			// One group at a time, which spreads the load when every client reconnects at once.
-			for (const groupId of [...openGroupIds, ...Object.keys(groups.store.getState().groupsById)]) {
+			for (const groupId of new Set([...openGroupIds, ...listedIds, ...heldIds])) {
 				if (isOnline()) await getGroupTask(groupId).run()
 			}
 		},
@@ -66,10 +68,12 @@ export function createSynchronizer(context: SessionContext): Synchronizer {
 	async function joinGroup(groupId: string): Promise<void> {
 		const initialRevision = groups.getKnownRevision(groupId)
 		try {
-			groups.recordRevision(
-				groupId,
-				(await connection.emitEvent("group:join", { groupId })).revision,
-			)
+			const { revision } = await connection.emitEvent("group:join", { groupId })
+			groups.recordRevision(groupId, revision)
+			// No event announces a database restore, or to a co-admin a change of the owner's plan.
+			if (revision < initialRevision || groups.getGroup(groupId)?.summary.role === "admin") {
+				groups.updateGroup(groupId, markStale)
+			}
 		} catch (error) {
 			if (getFailure(error).reason === "not_found") groups.removeGroup(groupId, initialRevision)
 		}
@@ -84,7 +88,7 @@ export function createSynchronizer(context: SessionContext): Synchronizer {
 			const task = getGroupTask(groupId)
 			// A running fetch may predate the caller's change, and would clear the flag.
 			await task.waitUntilIdle()
-			groups.updateGroup(groupId, (group) => ({ ...group, isStale: true }))
+			groups.updateGroup(groupId, markStale)
 			await task.run()
 		},
 

@@ -1,5 +1,5 @@
 // Pure functions over a group's loaded messages. Each is idempotent, so changes can be replayed.
-import type { Message, MessagePage, ServerEvent } from "@chalkpost/protocol"
+import type { Member, Message, MessagePage, ServerEvent } from "@chalkpost/protocol"
 import type { Timeline } from "../types/groupState"
 
 export const EMPTY_TIMELINE: Timeline = { messages: [], cursor: null, hasOlder: false }
@@ -53,6 +53,19 @@ export function applyEventToTimeline(timeline: Timeline, event: ServerEvent): Ti
 			? mergeMessages(timeline, [event.payload.message])
 			: { messages: timeline.messages.map((message) => applyEventToMessage(message, event)) }
 	return { ...timeline, messages, cursor: event.payload.revision }
+}
+
+/** Copies the names of `members` to their messages, which then keep them if the sender leaves. */
+export function renameSenders(timeline: Timeline, members: Member[]): Timeline {
+	const namesById = new Map(members.map((member) => [member.userId, member.displayName]))
+	let hasChanged = false
+	const messages = timeline.messages.map((message) => {
+		const senderDisplayName = namesById.get(message.senderId ?? "") ?? message.senderDisplayName
+		if (senderDisplayName === message.senderDisplayName) return message
+		hasChanged = true
+		return { ...message, senderDisplayName }
+	})
+	return hasChanged ? { ...timeline, messages } : timeline
 }
 
 export function applyNewestPage(timeline: Timeline, page: MessagePage): Timeline {

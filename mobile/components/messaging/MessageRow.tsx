@@ -1,0 +1,78 @@
+import { isAdminRole, type Message } from "@chalkpost/protocol"
+import { memo, type ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
+import { useStore } from "zustand"
+import { useShallow } from "zustand/react/shallow"
+import { formatTime } from "../../helpers/dates"
+import { DELETED_USER_LABEL, getMessagePreview } from "../../helpers/formatting"
+import { theme } from "../../helpers/theme"
+import { useMessageMenu } from "../../hooks/useMessageMenu"
+import { useSession } from "../../hooks/useSession"
+import { AppText } from "../ui/AppText"
+import { Avatar } from "../ui/Avatar"
+import { Badge } from "../ui/Badge"
+import { Icon } from "../ui/Icon"
+import { AttachmentPreview } from "./AttachmentPreview"
+import { Bubble, BubbleCaption, BubbleText } from "./Bubble"
+
+export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactNode {
+	const { groupId, senderId, text, attachment, deleted } = message
+	const { userId, groups } = useSession()
+	const { showMessageMenu } = useMessageMenu()
+	const sender = useStore(
+		groups.store,
+		useShallow(({ groupsById }) =>
+			groupsById[groupId]?.detail?.members.find((member) => member.userId === senderId),
+		),
+	)
+	const senderName = sender?.displayName ?? message.senderDisplayName ?? DELETED_USER_LABEL
+	const isOwnRow = senderId === userId
+	const isOwn = isOwnRow && !deleted
+	const showMenu = (): void => showMessageMenu(message)
+
+	return (
+		<View style={[styles.row, isOwnRow && styles.ownRow]}>
+			{!isOwnRow && (
+				<Avatar
+					id={senderId ?? ""}
+					name={senderId ? senderName : "?"}
+					imageUrl={sender?.avatarUrl}
+					size={32}
+				/>
+			)}
+			<Bubble isOwn={isOwn} hasAttachment={attachment !== null} onLongPress={showMenu}>
+				{!isOwnRow && (
+					<View style={styles.line}>
+						<AppText bold size="small" style={styles.senderName}>
+							{senderName}
+						</AppText>
+						{sender && isAdminRole(sender.role) && <Badge text="Admin" />}
+					</View>
+				)}
+				{deleted && (
+					<View style={styles.line}>
+						<Icon name="ban-outline" size={16} color="secondaryText" />
+						<AppText color="secondaryText">{getMessagePreview(message)}</AppText>
+					</View>
+				)}
+				{text !== null && <BubbleText text={text} isOwn={isOwn} onLongPress={showMenu} />}
+				{attachment && (
+					<AttachmentPreview message={message} attachment={attachment} onLongPress={showMenu} />
+				)}
+				<BubbleCaption text={formatTime(message.sentAt)} isOwn={isOwn} />
+			</Bubble>
+		</View>
+	)
+})
+
+const styles = StyleSheet.create({
+	row: {
+		flexDirection: "row",
+		alignItems: "flex-start",
+		gap: theme.spacing.xs,
+		paddingVertical: 4,
+	},
+	ownRow: { justifyContent: "flex-end" },
+	line: { flexDirection: "row", alignItems: "center", gap: 6 },
+	senderName: { flexShrink: 1 },
+})

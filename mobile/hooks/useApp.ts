@@ -1,0 +1,16 @@
+import { createContext, use } from "react"
+import type { AppDependencies } from "../services/adapters"
+import type { Client } from "../stores/client"
+
+interface AppContextValue {
+	client: Client
+	dependencies: AppDependencies
+}
+
+export const ClientContext = createContext<AppContextValue | null>(null)
+
+export function useApp(): AppContextValue {
+	const value = use(ClientContext)
+	if (!value) throw new Error("useApp requires a ClientContext provider")
+	return value
+}

@@ -3,6 +3,7 @@ import type { Caller } from "../accounts/authentication"
 import type { ServerContext } from "../context"
 import { prepareStatement } from "../database/queries"
 import { assertAllowed } from "../errors"
+import { getSitePrefix } from "../limits/networkAddress"
 import { consumeQuotas, type Quota } from "../limits/quotas"
 
 const selectUsersByCode = prepareStatement<[codes: string[]], UserPreview & { code: string }>(
@@ -10,6 +11,15 @@ const selectUsersByCode = prepareStatement<[codes: string[]], UserPreview & { co
 	`SELECT code, id, display_name AS "displayName", role
 	FROM users WHERE code = ANY($1) AND code_enabled`,
 )
+
+function listMissQuotas(caller: Caller, networkAddress: string): Quota[] {
+	const quotas: Quota[] = [{ name: "codeMissesPerAccount", subject: caller.id }]
+	if (caller.verified) return quotas
+	quotas.push({ name: "codeMissesPerAddress", subject: networkAddress })
+	const sitePrefix = getSitePrefix(networkAddress)
+	if (sitePrefix) quotas.push({ name: "codeMissesPerSitePrefix", subject: sitePrefix })
+	return quotas
+}
 
 /**
  * The only function that resolves codes for a client. Returns one result per distinct code, in
@@ -26,9 +36,11 @@ export async function lookUpCodes(
 	const distinctCodes = [...new Set(codes)]
 	const rows = await selectUsersByCode(context.pool, distinctCodes)
 
-	const quotas: Quota[] = [{ name: "codeMissesPerAccount", subject: caller.id }]
-	if (!caller.verified) quotas.push({ name: "codeMissesPerAddress", subject: networkAddress })
-	await consumeQuotas(context, quotas, distinctCodes.length - rows.length)
+	await consumeQuotas(
+		context,
+		listMissQuotas(caller, networkAddress),
+		distinctCodes.length - rows.length,
+	)
 
 	const usersByCode = new Map(rows.map(({ code, ...user }) => [code, user]))
 	return distinctCodes.map((code) => ({ code, user: usersByCode.get(code) ?? null }))

@@ -135,6 +135,12 @@ describe("the address quota", () => {
 		expect(await sendMisses(await createLookupClient("2001:db8:0:2::1"), 0)).toBe(200)
 	})
 
+	test("an IPv6 /48 is limited to 2,000 misses across its /64 prefixes", async () => {
+		for (const subnet of [1, 2, 3, 4]) await consumeAddressQuota(`2001:db8:7:${subnet}::1`, 500)
+		expect(await sendMisses(await createLookupClient("2001:db8:7:ffff::1"), 0)).toBe(429)
+		expect(await sendMisses(await createLookupClient("2001:db8:8:1::1"), 0)).toBe(200)
+	})
+
 	test("verify-teacher exempts a teacher from it, but not from the account quota", async () => {
 		const client = await createLookupClient()
 		await consumeAddressQuota(client.address, 500)

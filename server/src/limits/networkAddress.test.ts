@@ -9,6 +9,7 @@ test.each([
 	["::ffff:192.0.2.7", "192.0.2.7"],
 	["2001:DB8:0:1:2:3:4:5", "2001:db8:0:1::/64"],
 	["2001:db8::1", "2001:db8::/64"],
+	["fe80::1%eth0", "fe80::/64"],
 	["not an address", "unknown"],
 	[undefined, "unknown"],
 ])("the quota subject of %s is %s", (clientAddress, expected) => {

@@ -1,5 +1,12 @@
 import ipaddr from "ipaddr.js"
 
+function formatPrefix(address: ipaddr.IPv6, prefixLength: number): string {
+	const prefix = ipaddr.IPv6.networkAddressFromCIDR(
+		`${address.toFixedLengthString()}/${prefixLength}`,
+	)
+	return `${prefix.toString()}/${prefixLength}`
+}
+
 /**
  * Returns the quota subject of `clientAddress`: an IPv4 address, or the /64 prefix of an IPv6
  * address. All unparsable `X-Forwarded-For` values share one subject.
@@ -8,5 +15,11 @@ export function getNetworkAddress(clientAddress: string | undefined): string {
 	if (clientAddress === undefined || !ipaddr.isValid(clientAddress)) return "unknown"
 	const address = ipaddr.process(clientAddress)
 	if (address instanceof ipaddr.IPv4) return address.toString()
-	return `${new ipaddr.IPv6([...address.parts.slice(0, 4), 0, 0, 0, 0]).toString()}/64`
+	return formatPrefix(address, 64)
+}
+
+/** Returns the /48 prefix that contains an IPv6 `networkAddress`, or null for any other. */
+export function getSitePrefix(networkAddress: string): string | null {
+	if (!networkAddress.endsWith("/64")) return null
+	return formatPrefix(ipaddr.IPv6.parseCIDR(networkAddress)[0], 48)
 }

@@ -11,6 +11,8 @@ const DAY_SECONDS = 86_400
 const QUOTA_LIMITS = {
 	codeMissesPerAccount: { points: 50, windowSeconds: HOUR_SECONDS },
 	codeMissesPerAddress: { points: 500, windowSeconds: DAY_SECONDS },
+	// One subscriber can hold an IPv6 /48, which has 65,536 per-address quotas.
+	codeMissesPerSitePrefix: { points: 2_000, windowSeconds: DAY_SECONDS },
 	// A whole school can share one address.
 	codesIssuedPerAddress: { points: 5_000, windowSeconds: DAY_SECONDS },
 	codeReplacementsPerAccount: { points: 3, windowSeconds: DAY_SECONDS },

@@ -157,8 +157,8 @@ export function createClient(dependencies: ClientDependencies): Client {
 		async deleteAccount() {
 			const session = getSession()
 			if (!session) return
-			session.connection.assertReachable("deleteAccount")
 			const previousOutcome = deletionOutcomes.get(session) ?? false
+			if (previousOutcome === false) session.connection.assertReachable("deleteAccount")
 			const request = session.api.deleteUser()
 			const outcome = request.then(
 				() => true,
@@ -167,7 +167,7 @@ export function createClient(dependencies: ClientDependencies): Client {
 			deletionOutcomes.set(session, outcome)
 			await request.catch(async (error: unknown) => {
 				// A repeated request finds the token revoked if only the previous response was lost.
-				const isRevoked = getFailure(error).reason === "unauthorized"
+				const isRevoked = session.signal.aborted || getFailure(error).reason === "unauthorized"
 				if (!isRevoked || !(await previousOutcome)) throw error
 			})
 			await expireSession(session)

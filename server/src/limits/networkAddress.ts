@@ -1,10 +1,9 @@
 import ipaddr from "ipaddr.js"
 
-function formatPrefix(address: ipaddr.IPv6, prefixLength: number): string {
-	const prefix = ipaddr.IPv6.networkAddressFromCIDR(
-		`${address.toFixedLengthString()}/${prefixLength}`,
-	)
-	return `${prefix.toString()}/${prefixLength}`
+/** `prefixLength` is a multiple of 16, the bit length of one part. */
+function formatPrefix({ parts }: ipaddr.IPv6, prefixLength: number): string {
+	const prefixParts = parts.map((part, index) => (index * 16 < prefixLength ? part : 0))
+	return `${new ipaddr.IPv6(prefixParts).toString()}/${prefixLength}`
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { ServerContext } from "../context"
-import { prepareStatement } from "../database/queries"
+import { createBatchedQuery } from "../database/batching"
+import { prepareRowListStatement, prepareStatement } from "../database/queries"
 import { createRateLimitError } from "./rateLimitError"
 import type { QuotaName } from "./rateLimits"
 
@@ -9,26 +10,52 @@ export interface Quota {
 	subject: string
 }
 
+interface QuotaWindow {
+	name: QuotaName
+	key: string
+	maxPoints: number
+	now: Date
+	/** The expiry of a window that starts at `now`. */
+	nextExpiresAt: Date
+}
+
+interface ChargeRequest {
+	windows: QuotaWindow[]
+	points: number
+}
+
+/** A quota's state before a charge. */
+interface QuotaState {
+	name: QuotaName
+	remainingPoints: number
+	expiresAt: Date
+}
+
 // Locks every row, then charges each the same amount: `points`, capped at the smallest remainder.
 // It charges nothing if a row is missing. The commit is asynchronous so that the row locks are not
 // held during a disk flush; a PostgreSQL crash can lose under a second of consumption.
-const chargeQuotas = prepareStatement<
-	[names: string[], keys: string[], limits: number[], expiries: Date[], now: Date, points: number],
-	{ name: QuotaName; remainingPoints: number; expiresAt: Date }
->(
+const chargeQuotas = prepareRowListStatement<QuotaWindow & { points: number }, QuotaState>(
 	"charge_quotas",
-	`WITH locked AS MATERIALIZED (
-		SELECT name, key, max_points,
-			CASE WHEN expires_at > $5 THEN used_points ELSE 0 END AS used_points,
-			CASE WHEN expires_at > $5 THEN expires_at ELSE next_expires_at END AS expires_at
-		FROM unnest($1::text[], $2::text[], $3::int[], $4::timestamptz[])
-			AS requested (name, key, max_points, next_expires_at)
-		JOIN quotas USING (key)
+	{
+		name: "text",
+		key: "text",
+		maxPoints: "int",
+		points: "int",
+		now: "timestamptz",
+		nextExpiresAt: "timestamptz",
+	},
+	(input) => `WITH requested AS (
+		SELECT * FROM ${input}
+	), locked AS MATERIALIZED (
+		SELECT name, key, max_points, points,
+			CASE WHEN expires_at > now THEN used_points ELSE 0 END AS used_points,
+			CASE WHEN expires_at > now THEN expires_at ELSE next_expires_at END AS expires_at
+		FROM requested JOIN quotas USING (key)
 		ORDER BY key
 		FOR UPDATE OF quotas
 	), charge AS (
-		SELECT least($6::int, min(max_points - used_points)) AS points
-		FROM locked HAVING count(*) = cardinality($2)
+		SELECT min(least(points, max_points - used_points)) AS points
+		FROM locked HAVING count(*) = (SELECT count(*) FROM requested)
 	), updated AS (
 		UPDATE quotas
 		SET used_points = locked.used_points + charge.points, expires_at = locked.expires_at
@@ -47,6 +74,33 @@ const createQuotaRows = prepareStatement<[keys: string[]], never>(
 	ON CONFLICT DO NOTHING`,
 )
 
+function getSmallestRemainder(states: QuotaState[]): number {
+	return Math.max(0, Math.min(...states.map((state) => state.remainingPoints)))
+}
+
+// Concurrent requests for the same quotas are charged as one sum. Each resolves to the states that
+// it would have read if they had been charged one after another.
+const chargeInBatch = createBatchedQuery(
+	async (pool, requests: ChargeRequest[]) => {
+		const totalPoints = requests.reduce((sum, { points }) => sum + points, 0)
+		const windows = requests[0]?.windows ?? []
+		const states = await chargeQuotas(
+			pool,
+			windows.map((window) => ({ ...window, points: totalPoints })),
+		)
+		let precedingPoints = 0
+		return requests.map(({ points }) => {
+			const chargedPoints = Math.min(precedingPoints, getSmallestRemainder(states))
+			precedingPoints += points
+			return states.map((state) => ({
+				...state,
+				remainingPoints: state.remainingPoints - chargedPoints,
+			}))
+		})
+	},
+	({ windows }) => windows.map(({ key }) => key).join(),
+)
+
 /**
  * Atomically consumes `points` from every quota, or rejects with `rate_limited`. An exhausted
  * quota also refuses zero points. A refused call consumes the smallest remainder from every quota,
@@ -59,22 +113,21 @@ export async function consumeQuotas(
 ): Promise<void> {
 	const { rateLimits } = context.config
 	const now = context.clock.getCurrentTime()
-	const keys = quotas.map(({ name, subject }) => `${name}:${subject}`)
-	const rows = await chargeQuotas(
-		context.pool,
-		quotas.map(({ name }) => name),
-		keys,
-		quotas.map(({ name }) => rateLimits[name].points),
-		quotas.map(({ name }) => new Date(now.getTime() + rateLimits[name].windowSeconds * 1_000)),
+	const windows = quotas.map(({ name, subject }) => ({
+		name,
+		key: `${name}:${subject}`,
+		maxPoints: rateLimits[name].points,
 		now,
-		points,
-	)
+		nextExpiresAt: new Date(now.getTime() + rateLimits[name].windowSeconds * 1_000),
+	}))
+	const rows = await chargeInBatch(context.pool, { windows, points })
 	if (rows.length < quotas.length) {
+		const keys = windows.map(({ key }) => key)
 		await createQuotaRows(context.pool, keys)
 		return consumeQuotas(context, quotas, points)
 	}
 	// Which quota a refusal names must not depend on `points`, or it would reveal the miss count.
-	const smallestRemainder = Math.max(0, Math.min(...rows.map((row) => row.remainingPoints)))
+	const smallestRemainder = getSmallestRemainder(rows)
 	const limitingQuota = rows.find((row) => row.remainingPoints <= smallestRemainder)
 	if (limitingQuota && smallestRemainder < Math.max(points, 1)) {
 		const retryAfterMs = limitingQuota.expiresAt.getTime() - now.getTime()

@@ -6,7 +6,7 @@ import {
 } from "@chalkpost/protocol"
 import { sql } from "kysely"
 import type { ServerContext } from "../context"
-import { readSnapshot } from "../database/queries"
+import { createOpaqueRowCount, readSnapshot } from "../database/queries"
 import type { Database } from "../database/schema"
 import { getOptionalFileUrl } from "../files/fileUrls"
 import { listMembers } from "../members/queries"
@@ -23,7 +23,7 @@ const UNREAD_MESSAGE_COUNT = sql<number>`(
 		SELECT FROM messages
 		WHERE group_id = groups.id AND sequence > memberships.last_read_sequence
 			AND NOT deleted AND sender_id IS DISTINCT FROM memberships.user_id
-		ORDER BY sequence DESC LIMIT ${sql.lit(MAX_UNREAD_COUNT)}
+		ORDER BY sequence DESC LIMIT ${createOpaqueRowCount(MAX_UNREAD_COUNT)}
 	) AS unread_messages
 )`
 

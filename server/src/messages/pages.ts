@@ -1,6 +1,6 @@
 import { MAX_REVISION, type MessagePage, type MessagePageQuery } from "@chalkpost/protocol"
 import type { ServerContext } from "../context"
-import { readSnapshot } from "../database/queries"
+import { createOpaqueRowCount, readSnapshot } from "../database/queries"
 import type { Database, GroupRow } from "../database/schema"
 import { loadGroupAccess } from "../groups/access"
 import { loadMessages } from "./queries"
@@ -16,7 +16,7 @@ async function loadHistoryPage(
 			.where("groupId", "=", group.id)
 			.where("sequence", "<", beforeSequence)
 			.orderBy("sequence", "desc")
-			.limit(limit + 1),
+			.limit(createOpaqueRowCount(limit + 1)),
 	)
 	return {
 		messages: messages.slice(0, limit).reverse(),
@@ -39,7 +39,7 @@ async function loadChangePage(
 			.where("groupId", "=", group.id)
 			.where("changedRevision", ">", after)
 			.orderBy("changedRevision")
-			.offset(offset)
+			.offset(createOpaqueRowCount(offset))
 			.limit(1)
 			.executeTakeFirst()
 		return row?.changedRevision

@@ -4,6 +4,7 @@ import type { ServerConfig } from "./config"
 import type { DatabaseConnection } from "./database/connection"
 import type { Throttle } from "./limits/throttle"
 import type { SendAccessCache } from "./messages/sendAccess"
+import type { SendQueue } from "./messages/sendQueue"
 import type { ReceiptVerifier } from "./plans/actions"
 import type { PushSender } from "./push/pushSender"
 import type { Broadcaster } from "./realtime/broadcaster"
@@ -34,4 +35,5 @@ export interface ServerContext extends ServerDependencies, DatabaseConnection {
 	broadcaster: Broadcaster
 	throttle: Throttle
 	sendAccessCache: SendAccessCache
+	sendQueue: SendQueue
 }

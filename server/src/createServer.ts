@@ -20,6 +20,7 @@ import { startMaintenance } from "./maintenance"
 import { registerMemberRoutes } from "./members/routes"
 import { registerMessageRoutes } from "./messages/routes"
 import { createSendAccessCache } from "./messages/sendAccess"
+import { createSendQueue } from "./messages/sendQueue"
 import { registerPlanRoutes } from "./plans/routes"
 import { registerPushRoutes } from "./push/routes"
 import { createBroadcaster, type SocketServer } from "./realtime/broadcaster"
@@ -54,6 +55,7 @@ export async function createServer(
 		broadcaster: createBroadcaster(io),
 		throttle: createThrottle(config.rateLimits),
 		sendAccessCache: createSendAccessCache(),
+		sendQueue: createSendQueue(),
 	}
 
 	await dependencies.registerPlugins?.(app)

@@ -2,40 +2,14 @@ import { randomUUID } from "node:crypto"
 import { canSendMessage, type Message, type SendMessagePayload } from "@chalkpost/protocol"
 import type { ServerContext } from "../context"
 import { getViolatedConstraint, isDatabaseUnavailableError } from "../database/errors"
-import { prepareStatement } from "../database/queries"
 import { ApiError, assertAllowed } from "../errors"
 import { createAttachmentNotFoundError, loadUploadedAttachment } from "../files/attachments"
 import { getOptionalFileUrl } from "../files/fileUrls"
 import { createGroupNotFoundError, loadGroupAccess } from "../groups/access"
 import { notifyMembers } from "../push/actions"
+import { insertMessage } from "./messageInsert"
 import { loadMessages } from "./queries"
 import { reloadSendAccess, type SendAccess } from "./sendAccess"
-
-// Under READ COMMITTED, a statement that waited for the group's lock re-evaluates only that row,
-// not joined membership rows. Comparing `access_version` is what detects a concurrent removal.
-const insertMessage = prepareStatement<
-	[
-		groupId: string,
-		accessVersion: number,
-		messageId: string,
-		senderId: string,
-		clientId: string,
-		text: string | null,
-		attachmentId: string | null,
-		sentAt: string,
-	],
-	{ sequence: number }
->(
-	"insert_message",
-	`WITH updated_group AS (
-		UPDATE groups SET revision = revision + 1 WHERE id = $1 AND access_version = $2
-		RETURNING revision
-	)
-	INSERT INTO messages
-		(group_id, sequence, changed_revision, id, sender_id, client_id, text, attachment_id, sent_at)
-	SELECT $1, revision, revision, $3, $4, $5, $6, $7, $8 FROM updated_group
-	RETURNING sequence`,
-)
 
 /** Stores and emits the message. Resolves to undefined, with no effect, if `access` is outdated. */
 async function publishMessage(
@@ -54,29 +28,21 @@ async function publishMessage(
 
 	const id = randomUUID()
 	const sentAt = now.toISOString()
-	const [row] = await insertMessage(
-		context.pool,
-		groupId,
-		access.accessVersion,
-		id,
-		senderId,
-		clientId,
-		text,
-		attachmentId,
-		sentAt,
-	).catch((error: unknown) => {
+	const { accessVersion } = access
+	const row = { id, groupId, accessVersion, senderId, clientId, text, attachmentId, sentAt }
+	const sequence = await insertMessage(context.pool, row).catch((error: unknown) => {
 		// If the connection was lost, the message may be stored, and its retry will emit nothing.
 		if (isDatabaseUnavailableError(error)) context.broadcaster.requestSync(access.memberIds)
 		const isAttachmentUnavailable = getViolatedConstraint(error)?.startsWith("messages_attachment")
 		throw isAttachmentUnavailable ? createAttachmentNotFoundError() : error
 	})
-	if (!row) return undefined
+	if (sequence === undefined) return undefined
 
 	const message: Message = {
 		id,
 		groupId,
 		clientId,
-		sequence: row.sequence,
+		sequence,
 		senderId,
 		senderDisplayName: sender.displayName,
 		text,
@@ -87,7 +53,7 @@ async function publishMessage(
 	const senderAvatarUrl = getOptionalFileUrl(sender.avatarFileId)
 	context.broadcaster.emitEvent(access.memberIds, {
 		name: "message:new",
-		payload: { groupId, revision: row.sequence, message, senderAvatarUrl },
+		payload: { groupId, revision: sequence, message, senderAvatarUrl },
 	})
 	void notifyMembers(context, groupId, access.groupName, senderId)
 	return message
@@ -126,7 +92,9 @@ export async function sendMessage(
 	payload: SendMessagePayload,
 ): Promise<Message> {
 	try {
-		return await publishWithCurrentAccess(context, senderId, payload)
+		return await context.sendQueue.enqueueSend(payload.groupId, () =>
+			publishWithCurrentAccess(context, senderId, payload),
+		)
 	} catch (error) {
 		const isDuplicate = getViolatedConstraint(error) === "messages_client_id_key"
 		if (!isDuplicate && !(error instanceof ApiError)) throw error

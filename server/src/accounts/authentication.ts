@@ -1,5 +1,6 @@
 import type { ServerContext } from "../context"
-import { prepareStatement } from "../database/queries"
+import { createBatchedQuery } from "../database/batching"
+import { prepareRowListStatement } from "../database/queries"
 import type { Database, UserRow } from "../database/schema"
 import { ApiError } from "../errors"
 import { hashSecret } from "./secrets"
@@ -10,20 +11,25 @@ export interface Caller extends UserRow {
 	tokenHash: string
 }
 
-const selectCaller = prepareStatement<[tokenHash: string], Caller>(
-	"select_caller",
-	`SELECT ${USER_COLUMNS}, token_hash AS "tokenHash"
-	FROM auth_tokens JOIN users ON users.id = auth_tokens.user_id
-	WHERE token_hash = $1`,
+const selectCallers = prepareRowListStatement<Pick<Caller, "tokenHash">, Caller>(
+	"select_callers",
+	{ tokenHash: "text" },
+	(input) => `SELECT ${USER_COLUMNS}, token_hash AS "tokenHash"
+	FROM ${input} JOIN auth_tokens USING (token_hash) JOIN users ON users.id = auth_tokens.user_id`,
 )
+
+const findCaller = createBatchedQuery(async (pool, tokens: Pick<Caller, "tokenHash">[]) => {
+	const callers = await selectCallers(pool, tokens)
+	return tokens.map((token) => callers.find(({ tokenHash }) => tokenHash === token.tokenHash))
+})
 
 function createInvalidTokenError(): ApiError {
 	return new ApiError("unauthorized", "The bearer token is missing, unknown or revoked")
 }
 
 export async function authenticateToken(context: ServerContext, token: unknown): Promise<Caller> {
-	const [caller] =
-		typeof token === "string" ? await selectCaller(context.pool, hashSecret(token)) : []
+	const caller =
+		typeof token === "string" && (await findCaller(context.pool, { tokenHash: hashSecret(token) }))
 	if (!caller) throw createInvalidTokenError()
 	return caller
 }

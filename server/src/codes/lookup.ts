@@ -1,6 +1,7 @@
 import { canLookUpCodes, type CodeLookupResult, type UserPreview } from "@chalkpost/protocol"
 import type { Caller } from "../accounts/authentication"
 import type { ServerContext } from "../context"
+import { createBatchedQuery } from "../database/batching"
 import { prepareStatement } from "../database/queries"
 import { assertAllowed } from "../errors"
 import { getSitePrefix } from "../limits/networkAddress"
@@ -11,6 +12,14 @@ const selectUsersByCode = prepareStatement<[codes: string[]], UserPreview & { co
 	`SELECT code, id, display_name AS "displayName", role
 	FROM users WHERE code = ANY($1) AND code_enabled`,
 )
+
+const resolveCodes = createBatchedQuery(async (pool, codeLists: string[][]) => {
+	const rows = await selectUsersByCode(pool, codeLists.flat())
+	const usersByCode = new Map(rows.map(({ code, ...user }) => [code, user]))
+	return codeLists.map((codes) =>
+		codes.map((code) => ({ code, user: usersByCode.get(code) ?? null })),
+	)
+})
 
 function listMissQuotas(caller: Caller, networkAddress: string): Quota[] {
 	const quotas: Quota[] = [{ name: "codeMissesPerAccount", subject: caller.id }]
@@ -33,15 +42,8 @@ export async function lookUpCodes(
 	codes: string[],
 ): Promise<CodeLookupResult[]> {
 	assertAllowed(canLookUpCodes(caller.role), `Code lookup by role ${caller.role}`)
-	const distinctCodes = [...new Set(codes)]
-	const rows = await selectUsersByCode(context.pool, distinctCodes)
-
-	await consumeQuotas(
-		context,
-		listMissQuotas(caller, networkAddress),
-		distinctCodes.length - rows.length,
-	)
-
-	const usersByCode = new Map(rows.map(({ code, ...user }) => [code, user]))
-	return distinctCodes.map((code) => ({ code, user: usersByCode.get(code) ?? null }))
+	const results = await resolveCodes(context.pool, [...new Set(codes)])
+	const missCount = results.filter(({ user }) => user === null).length
+	await consumeQuotas(context, listMissQuotas(caller, networkAddress), missCount)
+	return results
 }

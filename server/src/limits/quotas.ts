@@ -1,3 +1,4 @@
+import type pg from "pg"
 import type { ServerContext } from "../context"
 import { createBatchedQuery } from "../database/batching"
 import { prepareRowListStatement, prepareStatement } from "../database/queries"
@@ -74,6 +75,19 @@ const createQuotaRows = prepareStatement<[keys: string[]], never>(
 	ON CONFLICT DO NOTHING`,
 )
 
+async function chargeOrCreateQuotas(
+	pool: pg.Pool,
+	{ windows, points }: ChargeRequest,
+): Promise<QuotaState[]> {
+	const charges = windows.map((window) => ({ ...window, points }))
+	const keys = windows.map(({ key }) => key)
+	for (;;) {
+		const states = await chargeQuotas(pool, charges)
+		if (states.length === windows.length) return states
+		await createQuotaRows(pool, keys)
+	}
+}
+
 function getSmallestRemainder(states: QuotaState[]): number {
 	return Math.max(0, Math.min(...states.map((state) => state.remainingPoints)))
 }
@@ -84,10 +98,7 @@ const chargeInBatch = createBatchedQuery(
 	async (pool, requests: ChargeRequest[]) => {
 		const totalPoints = requests.reduce((sum, { points }) => sum + points, 0)
 		const windows = requests[0]?.windows ?? []
-		const states = await chargeQuotas(
-			pool,
-			windows.map((window) => ({ ...window, points: totalPoints })),
-		)
+		const states = await chargeOrCreateQuotas(pool, { windows, points: totalPoints })
 		let precedingPoints = 0
 		return requests.map(({ points }) => {
 			const chargedPoints = Math.min(precedingPoints, getSmallestRemainder(states))
@@ -121,11 +132,6 @@ export async function consumeQuotas(
 		nextExpiresAt: new Date(now.getTime() + rateLimits[name].windowSeconds * 1_000),
 	}))
 	const rows = await chargeInBatch(context.pool, { windows, points })
-	if (rows.length < quotas.length) {
-		const keys = windows.map(({ key }) => key)
-		await createQuotaRows(context.pool, keys)
-		return consumeQuotas(context, quotas, points)
-	}
 	// Which quota a refusal names must not depend on `points`, or it would reveal the miss count.
 	const smallestRemainder = getSmallestRemainder(rows)
 	const limitingQuota = rows.find((row) => row.remainingPoints <= smallestRemainder)

@@ -5,23 +5,25 @@ import {
 	type CodeLookupResult,
 	type UserPreview,
 } from "@chalkpost/protocol"
-import { useState } from "react"
+import { useId, useState } from "react"
 import useSWR from "swr"
 import { getFailure, type Failure } from "../helpers/clientError"
 import {
+	countHeadingRows,
 	findAddRefusal,
 	getCodeProblemText,
+	getRowTitle,
 	listCodes,
+	NO_CODE_TEXT,
+	replaceRowCode,
 	TEXT_BY_ADD_REFUSAL,
 } from "../helpers/codeText"
 import type { GroupState } from "../types/groupState"
 import { useSession } from "./useSession"
 
-/** A longer line, such as a message full of codes, does not identify one row. */
-const MAX_TITLE_LENGTH = 48
-
 type ReviewOutcome =
 	| { kind: "problem"; title: string; text: string }
+	| { kind: "heading" | "unchecked"; title: string }
 	| { kind: "refused"; user: UserPreview; text: string }
 	| { kind: "addable"; user: UserPreview; isSelected: boolean }
 	| { kind: "added"; user: UserPreview }
@@ -32,10 +34,11 @@ export type ReviewRow = ReviewOutcome & { index: number; code: string; line: str
 type CodeResult = CodeLookupResult & Partial<AddMemberResult>
 
 interface CodeListReviewState {
-	/** Excludes rows whose lookup is pending or has failed. */
 	reviewRows: ReviewRow[]
 	selectedCodes: string[]
-	hasUnknownCodes: boolean
+	hasUncheckedCodes: boolean
+	/** Whether a corrected code is selected but not added yet. */
+	hasUnsavedEdits: boolean
 	lookupFailure: Failure | null
 	retryLookup: () => void
 	toggleCode: (code: string) => void
@@ -43,19 +46,7 @@ interface CodeListReviewState {
 	addSelectedCodes: () => Promise<void>
 }
 
-function getRowTitle(row: CodeListRow, rows: CodeListRow[]): string {
-	const characters = Array.from(row.line.replace(/\s+/g, " "))
-	const isTruncated = characters.length > MAX_TITLE_LENGTH
-	if (row.kind === "no_code")
-		return characters.slice(0, MAX_TITLE_LENGTH).join("") + (isTruncated ? "…" : "")
-	const isLineSpecific =
-		!isTruncated &&
-		row.line.toLowerCase().includes(row.code) &&
-		rows.every((other) => other === row || other.line !== row.line)
-	return isLineSpecific ? characters.join("") : row.code
-}
-
-/** Previews and adds a parsed list. Only codes are sent to the server, each at most once. */
+/** Previews and adds a parsed list. Only codes are sent to the server, and each is looked up once. */
 export function useCodeListReview(
 	initialRows: CodeListRow[],
 	group: GroupState,
@@ -64,6 +55,8 @@ export function useCodeListReview(
 	const [rows, setRows] = useState(initialRows)
 	const [resultsByCode, setResultsByCode] = useState<Record<string, CodeResult | undefined>>({})
 	const [deselectedCodes, setDeselectedCodes] = useState<Record<string, boolean>>({})
+	const [submittedCodes, setSubmittedCodes] = useState<string[]>([])
+	const headingRows = initialRows.slice(0, countHeadingRows(initialRows))
 
 	function recordResults(results: CodeResult[]): void {
 		setResultsByCode((current) => ({
@@ -73,45 +66,52 @@ export function useCodeListReview(
 	}
 
 	// Editing lines without a code can take a list past the limit.
-	const unknownCodes = listCodes(rows)
+	const uncheckedCodes = listCodes(rows)
 		.filter((code) => !resultsByCode[code])
 		.slice(0, MAX_CODES_PER_REQUEST)
+	// The fetcher updates this instance's state, so another instance must not share its request.
+	const instanceId = useId()
 	const lookup = useSWR<void, unknown>(
-		unknownCodes.length > 0 ? ["codes", unknownCodes] : null,
-		async () => recordResults((await api.lookUpCodes(unknownCodes)).results),
+		uncheckedCodes.length > 0 ? [instanceId, uncheckedCodes] : null,
+		async () => recordResults((await api.lookUpCodes(uncheckedCodes)).results),
 	)
 
-	function getOutcome(row: CodeListRow): ReviewOutcome | null {
+	function getOutcome(row: CodeListRow): ReviewOutcome {
 		const createProblem = (text: string): ReviewOutcome => ({
 			kind: "problem",
 			title: getRowTitle(row, rows),
 			text,
 		})
-		if (row.kind === "no_code") return createProblem("No code on this line")
+		if (headingRows.includes(row)) return { kind: "heading", title: getRowTitle(row, rows) }
+		if (row.kind === "no_code") return createProblem(NO_CODE_TEXT)
 		if (row.kind === "malformed") return createProblem(getCodeProblemText(row.problem))
 		const result = resultsByCode[row.code]
-		if (!result) return null
+		if (!result) return { kind: "unchecked", title: getRowTitle(row, rows) }
 		const { user, status = findAddRefusal(user, userId, group) } = result
 		if (!user) return createProblem(TEXT_BY_ADD_REFUSAL.not_found)
-		if (status === "added") return { kind: "added", user }
+		// The member list can be updated before the response arrives, and the response can be lost.
+		const isOwnAddition = status === "already_member" && submittedCodes.includes(row.code)
+		if (status === "added" || isOwnAddition) return { kind: "added", user }
 		if (status) return { kind: "refused", user, text: TEXT_BY_ADD_REFUSAL[status] }
 		return { kind: "addable", user, isSelected: !deselectedCodes[row.code] }
 	}
 
-	const reviewRows = rows.flatMap((row, index): ReviewRow[] => {
-		const outcome = getOutcome(row)
-		return outcome
-			? [{ ...outcome, index, line: row.line, code: row.kind === "no_code" ? "" : row.code }]
-			: []
-	})
+	const reviewRows = rows.map((row, index): ReviewRow => ({
+		...getOutcome(row),
+		index,
+		line: row.line,
+		code: row.kind === "no_code" ? "" : row.code,
+	}))
 	const selectedCodes = reviewRows
 		.flatMap((row) => (row.kind === "addable" && row.isSelected ? row.code : []))
 		.slice(0, MAX_CODES_PER_REQUEST)
+	const initialCodes = new Set(listCodes(initialRows))
 
 	return {
 		reviewRows,
 		selectedCodes,
-		hasUnknownCodes: unknownCodes.length > 0,
+		hasUncheckedCodes: uncheckedCodes.length > 0,
+		hasUnsavedEdits: selectedCodes.some((code) => !initialCodes.has(code)),
 		lookupFailure: lookup.error && !lookup.isValidating ? getFailure(lookup.error) : null,
 		retryLookup: () => void lookup.mutate(),
 		toggleCode: (code) => setDeselectedCodes((current) => ({ ...current, [code]: !current[code] })),
@@ -120,12 +120,13 @@ export function useCodeListReview(
 			if (!resultsByCode[code]?.user) setResultsByCode({ ...resultsByCode, [code]: undefined })
 			setRows(
 				rows.flatMap((row, index): CodeListRow[] => {
-					if (index === editedIndex) return [{ kind: "code", code, line: row.line }]
+					if (index === editedIndex) return [replaceRowCode(row, rows, code)]
 					return row.kind === "code" && row.code === code ? [] : [row]
 				}),
 			)
 		},
 		async addSelectedCodes() {
+			setSubmittedCodes([...submittedCodes, ...selectedCodes])
 			recordResults(await groupActions.addMembers(group.summary.id, selectedCodes))
 		},
 	}

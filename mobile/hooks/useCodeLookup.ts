@@ -1,5 +1,5 @@
 import { findCodeProblem, MAX_GROUP_MEMBERS, type UserPreview } from "@chalkpost/protocol"
-import { useRef } from "react"
+import { useId, useRef, useState } from "react"
 import useSWR from "swr"
 import { getFailure } from "../helpers/clientError"
 import {
@@ -24,19 +24,29 @@ interface CodeLookup {
 	getResult: () => Promise<UserPreview | null>
 }
 
-/** Looks up `code` once, as soon as it is well-formed. */
+/** Returns a key that is new whenever `code` changes, even to an earlier value. */
+function useLookupKey(code: string): string {
+	const instanceId = useId()
+	const [entry, setEntry] = useState({ code, index: 0 })
+	if (entry.code !== code) setEntry({ code, index: entry.index + 1 })
+	return `${instanceId}:${entry.index}:${code}`
+}
+
+/** Looks up `code` once each time it is entered, as soon as it is well-formed. */
 export function useCodeLookup(code: string, group: GroupState): CodeLookup {
 	const { api, userId } = useSession()
-	const requestRef = useRef<{ code: string; result: Promise<UserPreview | null> }>(null)
+	const key = useLookupKey(code)
+	const requestsRef = useRef(new Map<string, Promise<UserPreview | null>>())
 	const problem = findCodeProblem(code)
 
 	function sendLookup(): Promise<UserPreview | null> {
-		const result = api.lookUpCode(code).catch((error: unknown) => {
+		const request = api.lookUpCode(code).catch((error: unknown) => {
 			if (getFailure(error).reason === "not_found") return null
+			requestsRef.current.delete(key)
 			throw error
 		})
-		requestRef.current = { code, result }
-		return result
+		requestsRef.current.set(key, request)
+		return request
 	}
 
 	// SWR stores results by key, so a slow response for a previous code is never returned.
@@ -45,7 +55,7 @@ export function useCodeLookup(code: string, group: GroupState): CodeLookup {
 		error,
 		isValidating,
 		mutate,
-	} = useSWR<UserPreview | null, unknown>(problem ? null : ["code", code], sendLookup)
+	} = useSWR<UserPreview | null, unknown>(problem ? null : key, sendLookup)
 
 	function getState(): LookupState {
 		if (problem?.kind === "too_short") return { kind: "incomplete" }
@@ -67,6 +77,6 @@ export function useCodeLookup(code: string, group: GroupState): CodeLookup {
 
 	return {
 		state: getState(),
-		getResult: () => (requestRef.current?.code === code ? requestRef.current.result : sendLookup()),
+		getResult: () => requestsRef.current.get(key) ?? sendLookup(),
 	}
 }

@@ -1,6 +1,6 @@
-import { findCodeProblem, normalizeCode, parseCodeInput } from "@chalkpost/protocol"
+import { findCodeProblem } from "@chalkpost/protocol"
 import { useRef, useState, type ReactNode } from "react"
-import { getCodeProblemText } from "../../helpers/codeText"
+import { getCodeProblemText, getDisplayedCode } from "../../helpers/codeText"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Notice } from "../ui/Notice"
@@ -19,8 +19,7 @@ interface CodeEditorProps {
 export function CodeEditor({ line, initialCode, onSave, onCancel }: CodeEditorProps): ReactNode {
 	const inputRef = useRef(null)
 	const [rawValue, setRawValue] = useState(initialCode)
-	const input = parseCodeInput(rawValue)
-	const code = input.kind === "list" ? normalizeCode(rawValue) : input.code
+	const code = getDisplayedCode(rawValue)
 	const problem = findCodeProblem(code)
 
 	function saveCode(): void {

@@ -1,4 +1,4 @@
-import { CODE_LENGTH, countCodePoints } from "@chalkpost/protocol"
+import { countCodePoints } from "@chalkpost/protocol"
 import { useState, type ReactNode, type RefObject } from "react"
 import { StyleSheet, TextInput, View } from "react-native"
 import { theme } from "../../helpers/theme"
@@ -31,15 +31,14 @@ export function CodeField({
 		<Card>
 			<SectionLabel centered text="Member code" />
 			<View>
-				<CodeTiles
-					code={code}
-					activeIndex={isFocused ? Math.min(countCodePoints(code), CODE_LENGTH - 1) : undefined}
-				/>
+				<CodeTiles code={code} caretIndex={isFocused ? countCodePoints(code) : undefined} />
 				<TextInput
 					ref={inputRef}
 					aria-label="Member code"
 					value={rawValue}
 					onChangeText={onChange}
+					// The caret starts after a prefilled code, and is uncontrolled while the user types.
+					selection={isFocused ? undefined : { start: rawValue.length, end: rawValue.length }}
 					// A single-line input would remove the line breaks of a pasted list.
 					multiline
 					submitBehavior="submit"
@@ -56,6 +55,7 @@ export function CodeField({
 					autoComplete="off"
 					autoCorrect={false}
 					spellCheck={false}
+					keyboardType="ascii-capable"
 					caretHidden
 					enterKeyHint="done"
 					style={[StyleSheet.absoluteFill, styles.input]}
@@ -77,7 +77,8 @@ export function CodeField({
 }
 
 const styles = StyleSheet.create({
-	// iOS ignores touches on a view whose opacity is 0.01 or less.
-	input: { opacity: 0.02, color: theme.colors.transparent, fontSize: theme.fontSizes.body },
+	// iOS ignores touches on a view whose opacity is 0.01 or less. The text is tiny so that a tap on
+	// any tile puts the invisible caret at its end.
+	input: { opacity: 0.02, color: theme.colors.transparent, fontSize: 1 },
 	clearButton: { position: "absolute", top: 3, right: theme.spacing.md },
 })

@@ -1,14 +1,19 @@
 import type { ReactElement, ReactNode } from "react"
+import { NO_CODE_TEXT } from "../../helpers/codeText"
 import { ROLE_LABELS } from "../../helpers/formatting"
 import type { ReviewRow } from "../../hooks/useCodeListReview"
 import { CardList } from "../ui/CardList"
 import { Icon } from "../ui/Icon"
-import { CodeProblemRow, UserPreviewRow } from "./CodeRows"
+import { Row } from "../ui/Row"
+import { CodeProblemRow, EditCodeButton, UserPreviewRow } from "./CodeRows"
 
 const SECTIONS: { title: string; kinds: ReviewRow["kind"][] }[] = [
 	{ title: "Need a look", kinds: ["problem", "refused"] },
-	{ title: "Ready to add", kinds: ["addable"] },
+	{ title: "Not checked yet", kinds: ["unchecked"] },
 	{ title: "Added", kinds: ["added"] },
+	// Precedes the long section, so that a person who was mistaken for a heading is noticed.
+	{ title: "Skipped", kinds: ["heading"] },
+	{ title: "Ready to add", kinds: ["addable"] },
 ]
 
 interface CodeListReviewProps {
@@ -25,6 +30,17 @@ export function CodeListReview({ rows, header, onEdit, onToggle }: CodeListRevie
 				return (
 					<CodeProblemRow title={row.title} problemText={row.text} onEdit={() => onEdit(row)} />
 				)
+			case "heading":
+				return (
+					<Row
+						title={row.title}
+						titleColor="secondaryText"
+						subtitle={NO_CODE_TEXT}
+						trailing={<EditCodeButton title={row.title} onEdit={() => onEdit(row)} />}
+					/>
+				)
+			case "unchecked":
+				return <Row title={row.title} titleColor="secondaryText" />
 			case "refused":
 				return <UserPreviewRow user={row.user} subtitle={row.text} />
 			case "added":

@@ -21,10 +21,17 @@ export function UserPreviewRow({ user, ...props }: UserPreviewRowProps): ReactNo
 	)
 }
 
-interface CodeProblemRowProps {
+interface EditCodeButtonProps {
 	title: string
-	problemText: string
 	onEdit: () => void
+}
+
+export function EditCodeButton({ title, onEdit }: EditCodeButtonProps): ReactNode {
+	return <Button variant="text" label="Edit" aria-label={`Edit ${title}`} onPress={onEdit} />
+}
+
+interface CodeProblemRowProps extends EditCodeButtonProps {
+	problemText: string
 }
 
 export function CodeProblemRow({ title, problemText, onEdit }: CodeProblemRowProps): ReactNode {
@@ -34,9 +41,7 @@ export function CodeProblemRow({ title, problemText, onEdit }: CodeProblemRowPro
 			title={title}
 			subtitle={problemText}
 			leading={<IconCircle name="alert" />}
-			trailing={
-				<Button variant="text" label="Edit" aria-label={`Edit ${title}`} onPress={onEdit} />
-			}
+			trailing={<EditCodeButton title={title} onEdit={onEdit} />}
 		/>
 	)
 }

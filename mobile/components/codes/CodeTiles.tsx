@@ -9,17 +9,19 @@ const MAX_TILE_COUNT = 8
 
 interface CodeTilesProps {
 	code: string
-	/** The index of the outlined tile. */
-	activeIndex?: number
+	/** Outlines the tile at this index, or the last tile if there is none. */
+	caretIndex?: number
 	isDisabled?: boolean
 }
 
 /** Decorative: the parent provides the accessible text. */
-export function CodeTiles({ code, activeIndex, isDisabled }: CodeTilesProps): ReactNode {
+export function CodeTiles({ code, caretIndex = -1, isDisabled }: CodeTilesProps): ReactNode {
 	const characters = Array.from(code).slice(0, MAX_TILE_COUNT)
+	const tileCount = Math.max(CODE_LENGTH, characters.length)
+	const activeIndex = Math.min(caretIndex, tileCount - 1)
 	return (
 		<View aria-hidden testID="code-tiles" style={styles.tiles}>
-			{Array.from({ length: Math.max(CODE_LENGTH, characters.length) }, (_, index) => {
+			{Array.from({ length: tileCount }, (_, index) => {
 				const isPrefix = index === 0 && !isDisabled
 				return (
 					<View

@@ -1,5 +1,6 @@
 import type { UserPreview } from "@chalkpost/protocol"
 import type { ReactNode } from "react"
+import { truncateRowTitle } from "../../helpers/codeText"
 import type { Addition } from "../../hooks/useAdditions"
 import { Button } from "../ui/Button"
 import { RowCard } from "../ui/Card"
@@ -17,18 +18,21 @@ interface RecentAdditionsProps {
 export function RecentAdditions({ additions, onEdit, onUndo }: RecentAdditionsProps): ReactNode {
 	function renderAddition(addition: Addition): ReactNode {
 		const { code } = addition
-		if (addition.status === "pending") return <Row key={code} title={code} leading={<Spinner />} />
+		if (addition.status === "pending")
+			return <Row key={code} title={code} subtitle="Adding…" trailing={<Spinner />} />
 		if (addition.status === "failed") {
 			return (
 				<CodeProblemRow
 					key={code}
-					title={code}
+					title={truncateRowTitle(code)}
 					problemText={addition.problemText}
 					onEdit={() => onEdit(code)}
 				/>
 			)
 		}
 		const { user } = addition
+		if (addition.status === "refused")
+			return <UserPreviewRow key={code} user={user} subtitle={addition.problemText} />
 		return (
 			<UserPreviewRow
 				key={code}
@@ -45,22 +49,29 @@ export function RecentAdditions({ additions, onEdit, onUndo }: RecentAdditionsPr
 		)
 	}
 
-	function renderSection(title: string, status: Addition["status"]): ReactNode {
-		const rows = additions.filter((addition) => addition.status === status).map(renderAddition)
+	function selectAdditions(...statuses: Addition["status"][]): Addition[] {
+		return additions.filter(({ status }) => statuses.includes(status))
+	}
+
+	function renderSection(title: string, rows: Addition[]): ReactNode {
 		if (rows.length === 0) return null
 		return (
 			<>
-				<SectionLabel text={`${title} · ${rows.length}`} />
-				<RowCard>{rows}</RowCard>
+				<SectionLabel text={title} />
+				<RowCard>{rows.map(renderAddition)}</RowCard>
 			</>
 		)
 	}
 
+	const failures = selectAdditions("failed", "refused")
+	const addedCount = selectAdditions("added").length
 	return (
 		<>
-			{renderSection("Not added", "failed")}
-			{renderSection("Added just now", "added")}
-			{renderSection("Adding", "pending")}
+			{renderSection(`Not added · ${failures.length}`, failures)}
+			{renderSection(
+				addedCount > 0 ? `Added just now · ${addedCount}` : "Adding",
+				selectAdditions("pending", "added"),
+			)}
 		</>
 	)
 }

@@ -7,7 +7,7 @@ import { RecentAdditions } from "../../components/codes/RecentAdditions"
 import { Button } from "../../components/ui/Button"
 import { Header } from "../../components/ui/Header"
 import { Screen, ScrollContent } from "../../components/ui/Screen"
-import { getListProblemText } from "../../helpers/codeText"
+import { getDisplayedCode, getListProblemText } from "../../helpers/codeText"
 import { useAdditions } from "../../hooks/useAdditions"
 import { useCodeLookup } from "../../hooks/useCodeLookup"
 import { useSession } from "../../hooks/useSession"
@@ -18,47 +18,60 @@ export function AddMembersScreen({ navigation, group }: GroupScreenProps<"AddMem
 	const { id: groupId, name } = group.summary
 	const { groupActions } = useSession()
 	const inputRef = useRef<TextInput>(null)
-	const [field, setField] = useState({ rawValue: "", code: "" })
-	const lookup = useCodeLookup(field.code, group)
+	const [rawValue, setRawValue] = useState("")
+	const code = getDisplayedCode(rawValue)
+	const lookup = useCodeLookup(code, group)
 	const { additions, addCode, removeAddition } = useAdditions(groupId)
 
-	function changeValue(rawValue: string): void {
-		const input = parseCodeInput(rawValue)
-		if (input.kind !== "list") return setField({ rawValue, code: input.code })
-		const rows = parseCodeList(rawValue)
+	function openCodeList(text: string): void {
+		const rows = parseCodeList(text)
 		if (getListProblemText(rows))
-			navigation.navigate("PasteCodeList", { groupId, initialText: rawValue })
+			navigation.navigate("PasteCodeList", { groupId, initialText: text })
 		else navigation.navigate("ReviewCodeList", { groupId, rows })
-		changeValue("")
+		setRawValue("")
 	}
 
-	function replaceValue(rawValue: string): void {
-		changeValue(rawValue)
+	function changeValue(nextValue: string): void {
+		// A list that is being typed opens on Enter, rather than in the middle of its second code.
+		const isKeystroke = Math.abs(nextValue.length - rawValue.length) === 1
+		if (!isKeystroke && parseCodeInput(nextValue).kind === "list") openCodeList(nextValue)
+		else setRawValue(nextValue)
+	}
+
+	function replaceValue(nextValue: string): void {
+		setRawValue(nextValue)
 		inputRef.current?.focus()
 	}
 
 	function submitCode(): void {
-		if (lookup.state.kind !== "addable" && lookup.state.kind !== "pending") return
-		addCode(field.code, lookup.getResult())
+		if (parseCodeInput(rawValue).kind === "list") return openCodeList(rawValue)
+		// A wrong code leaves the field too, or the next code would be appended to it.
+		if (code !== "") addCode(code, lookup.getResult)
 		replaceValue("")
 	}
 
-	function editAddition(code: string): void {
-		removeAddition(code)
-		replaceValue(code)
+	function editAddition(failedCode: string): void {
+		removeAddition(failedCode)
+		replaceValue(failedCode)
 	}
 
-	function undoAddition(code: string, user: UserPreview): void {
+	function undoAddition(addedCode: string, user: UserPreview): void {
 		runAction(`Couldn’t remove ${user.displayName}`, async () => {
 			await groupActions.removeMember(groupId, user.id)
-			removeAddition(code)
+			removeAddition(addedCode)
 		})
 	}
 
 	return (
 		<Screen header={<Header title="Add members" subtitle={name} />}>
 			<ScrollContent>
-				<CodeField inputRef={inputRef} {...field} onChange={changeValue} onSubmit={submitCode} />
+				<CodeField
+					inputRef={inputRef}
+					rawValue={rawValue}
+					code={code}
+					onChange={changeValue}
+					onSubmit={submitCode}
+				/>
 				<LookupResult state={lookup.state} onAdd={submitCode} />
 				<Button
 					variant="text"

@@ -1,7 +1,7 @@
 import { parseCodeList } from "@chalkpost/protocol"
+import { useIsFocused } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
 import { StyleSheet } from "react-native"
-import { useIsFocused } from "@react-navigation/native"
 import { Button } from "../../components/ui/Button"
 import { Card } from "../../components/ui/Card"
 import { Header } from "../../components/ui/Header"

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native"
 import { useState, type ReactElement, type ReactNode } from "react"
 import { CodeEditor } from "../../components/codes/CodeEditor"
 import { CodeListReview } from "../../components/codes/CodeListReview"
@@ -10,8 +11,9 @@ import { SubmitButton } from "../../components/ui/SubmitButton"
 import { getLookupFailureText } from "../../helpers/codeText"
 import { formatCount } from "../../helpers/formatting"
 import { useCodeListReview, type ReviewRow } from "../../hooks/useCodeListReview"
+import { useDiscardGuard } from "../../hooks/useDiscardGuard"
 import { useSubmission } from "../../hooks/useSubmission"
-import { usePreventRemove } from "@react-navigation/native"
+import { showDialog } from "../../stores/overlays"
 import type { GroupScreenProps } from "../../types/navigation"
 
 export function ReviewCodeListScreen({
@@ -23,11 +25,13 @@ export function ReviewCodeListScreen({
 	const review = useCodeListReview(rows, group)
 	const submission = useSubmission()
 	const [editedRow, setEditedRow] = useState<ReviewRow | null>(null)
-	const { reviewRows, selectedCodes, hasUnknownCodes, lookupFailure } = review
+	const { reviewRows, selectedCodes, hasUncheckedCodes, lookupFailure } = review
 	const addedCount = reviewRows.filter(({ kind }) => kind === "added").length
+	const problemCount = reviewRows.filter(({ kind }) => kind === "problem").length
 	const closeEditor = (): void => setEditedRow(null)
 	// Back closes the editor rather than the whole list.
 	usePreventRemove(editedRow !== null, closeEditor)
+	useDiscardGuard(editedRow === null && review.hasUnsavedEdits)
 
 	if (editedRow) {
 		return (
@@ -45,20 +49,26 @@ export function ReviewCodeListScreen({
 		)
 	}
 
+	function finishReview(): void {
+		const openChat = (): void => navigation.popTo("Chat", { groupId })
+		if (problemCount === 0) return openChat()
+		showDialog({
+			title: `Finish without ${formatCount(problemCount, "row")}?`,
+			message: "Anyone with a wrong or missing code hasn’t been added. You can add them later.",
+			actions: [{ label: "Finish", onPress: openChat }],
+		})
+	}
+
 	function renderStatus(): ReactElement | null {
 		if (lookupFailure)
 			return <Notice text={getLookupFailureText(lookupFailure)} onRetry={review.retryLookup} />
-		if (hasUnknownCodes) return <Spinner size="large" />
+		if (hasUncheckedCodes) return <Spinner size="large" />
 		return null
 	}
 
 	function renderAction(): ReactNode {
 		if (selectedCodes.length === 0) {
-			return (
-				!hasUnknownCodes && (
-					<Button label="Done" onPress={() => navigation.popTo("Chat", { groupId })} />
-				)
-			)
+			return !hasUncheckedCodes && <Button label="Done" onPress={finishReview} />
 		}
 		return (
 			<SubmitButton

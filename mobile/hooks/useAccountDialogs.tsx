@@ -1,4 +1,5 @@
 import { RecoveryKeyText } from "../components/account/RecoveryKeyText"
+import { AppText } from "../components/ui/AppText"
 import { Notice } from "../components/ui/Notice"
 import { formatCount } from "../helpers/formatting"
 import { runAction, showDialog } from "../stores/overlays"
@@ -47,14 +48,12 @@ export function useAccountDialogs(): AccountDialogs {
 			message:
 				"You leave every class and your code stops working for good. Your past messages stay, shown as “Deleted user”. This can’t be undone.",
 			content: groups.map(({ id, name, successorDisplayName }) => (
-				<Notice
-					key={id}
-					text={
-						successorDisplayName
-							? `${name} will be handed over to ${successorDisplayName}.`
-							: `${name} will be deleted for everyone.`
-					}
-				/>
+				<AppText key={id} color={successorDisplayName ? "text" : "danger"}>
+					<AppText bold>{name}</AppText>
+					{successorDisplayName
+						? ` will be handed over to ${successorDisplayName}.`
+						: " will be deleted for everyone."}
+				</AppText>
 			)),
 			actions: [
 				{

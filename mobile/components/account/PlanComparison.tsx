@@ -45,7 +45,12 @@ export function PlanComparison({ plans }: { plans: PlanLimits[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	row: { flexDirection: "row", alignItems: "center", padding: theme.spacing.md },
+	row: {
+		flexDirection: "row",
+		alignItems: "center",
+		paddingHorizontal: theme.spacing.md,
+		paddingVertical: theme.spacing.sm,
+	},
 	label: { flex: 3 },
 	value: { flex: 2 },
 })

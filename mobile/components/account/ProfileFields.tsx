@@ -37,6 +37,7 @@ export function ProfileFields({
 				<TextField
 					label="Your name"
 					hint={nameHint}
+					autoFocus={nameField.inputProps.value === ""}
 					autoCapitalize="words"
 					autoCorrect={false}
 					enterKeyHint="done"

@@ -3,8 +3,8 @@ import { StyleSheet, View } from "react-native"
 import { getCodeShareText, spellCharacters } from "../../helpers/codeText"
 import { theme } from "../../helpers/theme"
 import { useApp } from "../../hooks/useApp"
-import { useUser } from "../../hooks/useSession"
-import { showToast } from "../../stores/overlays"
+import { useSession, useUser } from "../../hooks/useSession"
+import { runAction, showToast } from "../../stores/overlays"
 import { AppText } from "../ui/AppText"
 import { Button } from "../ui/Button"
 import { Card } from "../ui/Card"
@@ -16,6 +16,7 @@ import { CodeTiles } from "./CodeTiles"
 /** The signed-in user's own code. `children` are further controls. */
 export function CodeCard({ hint, children }: PropsWithChildren<{ hint?: string }>): ReactNode {
 	const { code, codeEnabled } = useUser()
+	const { account } = useSession()
 	const { sharing } = useApp().dependencies
 
 	function shareCode(): void {
@@ -23,6 +24,10 @@ export function CodeCard({ hint, children }: PropsWithChildren<{ hint?: string }
 			(outcome) => outcome === "copied" && showToast({ text: "Message copied, ready to paste" }),
 			() => showToast({ text: "Couldn’t share. Use Copy instead." }),
 		)
+	}
+
+	function enableCode(): void {
+		runAction("Couldn’t turn your code on", () => account.updateProfile({ codeEnabled: true }))
 	}
 
 	return (
@@ -48,7 +53,10 @@ export function CodeCard({ hint, children }: PropsWithChildren<{ hint?: string }
 					/>
 				</View>
 			) : (
-				<Notice text="Your code is turned off. Nobody can add you to a class until you turn it on in Profile." />
+				<>
+					<Notice text="Your code is turned off, so nobody can add you to a class." />
+					<Button variant="tinted" label="Turn it on" onPress={enableCode} />
+				</>
 			)}
 			{children}
 		</Card>

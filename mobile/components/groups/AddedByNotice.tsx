@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
 		borderColor: theme.colors.border,
 		backgroundColor: theme.colors.surface,
 	},
-	text: { flex: 1, paddingVertical: theme.spacing.xs },
+	text: { flex: 1, minWidth: 0, paddingVertical: theme.spacing.xs },
 })

@@ -15,6 +15,7 @@ export function RecoveryKeyScreen(): ReactNode {
 	const { account } = useSession()
 	const recoveryKey = useStore(account.store, (state) => state.recoveryKey)
 	const isReplacing = useStore(overlayStore, (state) => state.runningActionCount > 0)
+	const isKeyLost = !recoveryKey && !isReplacing
 	const [isRevealed, setIsRevealed] = useState(false)
 
 	function replaceKey(): void {
@@ -33,12 +34,11 @@ export function RecoveryKeyScreen(): ReactNode {
 	}
 
 	function renderKey(): ReactNode {
-		if (!recoveryKey)
+		if (isKeyLost)
 			return (
-				!isReplacing && (
-					<Notice text="Your new key didn’t arrive, and the old one may no longer work. Get a new key." />
-				)
+				<Notice text="Your new key didn’t arrive, and the old one may no longer work. Get a new key." />
 			)
+		if (!recoveryKey) return null
 		if (!isRevealed)
 			return <Button icon="eye-outline" label="Show my key" onPress={() => setIsRevealed(true)} />
 		return (
@@ -57,7 +57,11 @@ export function RecoveryKeyScreen(): ReactNode {
 					message="This key is the only way to sign in on a new phone. Anyone who has it can read your classes, so don’t show it to anyone, not even a teacher. Write it down somewhere safe."
 				/>
 				{renderKey()}
-				<Button variant="text" label="Get a new key" onPress={confirmReplacement} />
+				<Button
+					variant={isKeyLost ? "primary" : "text"}
+					label="Get a new key"
+					onPress={confirmReplacement}
+				/>
 			</ScrollContent>
 		</Screen>
 	)

@@ -3,10 +3,11 @@ import { useState, type ReactNode } from "react"
 import useSWR from "swr"
 import { PlanComparison } from "../../components/account/PlanComparison"
 import { Button } from "../../components/ui/Button"
-import { EmptyState } from "../../components/ui/EmptyState"
+import { EmptyState, Headline } from "../../components/ui/EmptyState"
 import { Header } from "../../components/ui/Header"
+import { IconCircle } from "../../components/ui/Icon"
 import { Notice } from "../../components/ui/Notice"
-import { Screen } from "../../components/ui/Screen"
+import { Screen, ScrollContent } from "../../components/ui/Screen"
 import { Spinner } from "../../components/ui/Spinner"
 import { getFailure, type Failure } from "../../helpers/clientError"
 import { getFailureText } from "../../helpers/failureText"
@@ -14,6 +15,8 @@ import { useSession, useUser } from "../../hooks/useSession"
 import { useSubmission } from "../../hooks/useSubmission"
 import type { PurchaseOutcome } from "../../services/adapters"
 import type { SignedInScreenProps } from "../../types/navigation"
+
+type BillingOperation = "buy" | "restore"
 
 const TEXT_BY_UPGRADE_REASON = {
 	group_limit: `Standard includes ${PLAN_LIMITS.standard.maxOwnedGroups} groups. Upgrade to create another.`,
@@ -37,20 +40,23 @@ export function UpgradeScreen({ route, navigation }: SignedInScreenProps<"Upgrad
 	const plans = useSWR("plans", () => billing.getPlans())
 	const submission = useSubmission()
 	const [outcomeText, setOutcomeText] = useState<string | null>(null)
+	const [lastOperation, setLastOperation] = useState<BillingOperation>()
 	const noticeText = submission.failure ? getBillingFailureText(submission.failure) : outcomeText
 
-	/** `callBilling` resolves to the text of an outcome that leaves the plan unchanged. */
-	function changePlan(callBilling: () => Promise<string | null>): void {
-		setOutcomeText(null)
+	/** Resolves to the text of an outcome that leaves the plan unchanged, or else to null. */
+	async function callBilling(operation: BillingOperation): Promise<string | null> {
+		if (operation === "buy") return TEXT_BY_OUTCOME[await billing.buy("pro")]
+		return (await billing.restore()) === "pro" ? null : "We found no Pro plan to restore."
+	}
+
+	function changePlan(operation: BillingOperation): void {
 		submission.submit(async () => {
-			const text = await callBilling()
+			setLastOperation(operation)
+			setOutcomeText(null)
+			const text = await callBilling(operation)
 			if (text) setOutcomeText(text)
 			else await account.refreshUser()
 		})
-	}
-
-	async function restorePlan(): Promise<string | null> {
-		return (await billing.restore()) === "pro" ? null : "We found no Pro plan to restore."
 	}
 
 	const header = <Header title="Upgrade" />
@@ -76,27 +82,30 @@ export function UpgradeScreen({ route, navigation }: SignedInScreenProps<"Upgrad
 					{noticeText ? <Notice text={noticeText} /> : null}
 					<Button
 						label="Buy Pro"
-						isPending={submission.isPending}
-						onPress={() => changePlan(async () => TEXT_BY_OUTCOME[await billing.buy("pro")])}
+						disabled={submission.isPending}
+						isPending={submission.isPending && lastOperation === "buy"}
+						onPress={() => changePlan("buy")}
 					/>
 					<Button
 						variant="text"
 						label="Restore"
 						disabled={submission.isPending}
-						onPress={() => changePlan(restorePlan)}
+						isPending={submission.isPending && lastOperation === "restore"}
+						onPress={() => changePlan("restore")}
 					/>
 				</>
 			}
 		>
-			<EmptyState
-				icon="star"
-				title="Chalkpost Pro"
-				message={
-					route.params
-						? TEXT_BY_UPGRADE_REASON[route.params.reason]
-						: "More room for your classes. Students never pay."
-				}
-			>
+			<ScrollContent centered>
+				<Headline
+					graphic={<IconCircle name="star" size={56} />}
+					title="Chalkpost Pro"
+					message={
+						route.params
+							? TEXT_BY_UPGRADE_REASON[route.params.reason]
+							: "More room for your classes. Students never pay."
+					}
+				/>
 				{plans.data && <PlanComparison plans={plans.data} />}
 				{!plans.data && plans.isValidating && <Spinner />}
 				{!plans.data && !plans.isValidating && (
@@ -105,7 +114,7 @@ export function UpgradeScreen({ route, navigation }: SignedInScreenProps<"Upgrad
 						onRetry={() => void plans.mutate()}
 					/>
 				)}
-			</EmptyState>
+			</ScrollContent>
 		</Screen>
 	)
 }

@@ -9,8 +9,11 @@ import { IconCircle } from "../../components/ui/Icon"
 import { Chevron, Row } from "../../components/ui/Row"
 import { Screen, ScrollContent } from "../../components/ui/Screen"
 import { getShortName } from "../../helpers/formatting"
+import { useHasElapsed } from "../../hooks/useHasElapsed"
 import { useUser } from "../../hooks/useSession"
 import type { SignedInScreenProps } from "../../types/navigation"
+
+const DOUBLE_TAP_INTERVAL_MS = 400
 
 const HINT_BY_ROLE: Record<UserRole, string> = {
 	student: "Give it only to your teachers, so that they can add you to a class.",
@@ -19,8 +22,18 @@ const HINT_BY_ROLE: Record<UserRole, string> = {
 
 export function CodeAssignedScreen({ navigation }: SignedInScreenProps<"CodeAssigned">): ReactNode {
 	const { id, displayName, avatarUrl, role } = useUser()
+	// Continue replaces "Get my code", so a double tap would skip the code and the recovery key.
+	const canContinue = useHasElapsed(DOUBLE_TAP_INTERVAL_MS)
 	return (
-		<Screen footer={<Button label="Continue" onPress={() => navigation.replace("Groups")} />}>
+		<Screen
+			footer={
+				<Button
+					label="Continue"
+					disabled={!canContinue}
+					onPress={() => navigation.replace("Groups")}
+				/>
+			}
+		>
 			<ScrollContent centered>
 				<Headline
 					prominent

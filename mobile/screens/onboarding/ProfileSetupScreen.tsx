@@ -7,6 +7,7 @@ import { Screen } from "../../components/ui/Screen"
 import { SubmitButton } from "../../components/ui/SubmitButton"
 import { ROLE_LABELS } from "../../helpers/formatting"
 import { useApp } from "../../hooks/useApp"
+import { useDiscardGuard } from "../../hooks/useDiscardGuard"
 import { useSubmission } from "../../hooks/useSubmission"
 import { useTextField } from "../../hooks/useTextField"
 import { runAction } from "../../stores/overlays"
@@ -19,6 +20,7 @@ export function ProfileSetupScreen({ route }: SignedOutScreenProps<"ProfileSetup
 	const nameField = useTextField(displayNameSchema, "")
 	const [avatar, setAvatar] = useState<ImageChange>()
 	const { maxFileBytes } = PLAN_LIMITS[INITIAL_PLAN_BY_ROLE[role]]
+	useDiscardGuard(nameField.isDirty || avatar !== undefined)
 
 	function createAccount(): void {
 		const displayName = nameField.validate()

@@ -63,6 +63,8 @@ export function RecoverySignInScreen(): ReactNode {
 						autoCapitalize="none"
 						autoComplete="off"
 						autoCorrect={false}
+						spellCheck={false}
+						keyboardType="ascii-capable"
 						enterKeyHint="go"
 					/>
 				</Card>

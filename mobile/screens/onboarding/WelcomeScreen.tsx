@@ -1,6 +1,6 @@
 import type { UserRole } from "@chalkpost/protocol"
 import { useState, type ReactNode } from "react"
-import { StyleSheet, View } from "react-native"
+import { StyleSheet, useWindowDimensions, View } from "react-native"
 import { ExpiredAccountNotice } from "../../components/account/ExpiredAccountNotice"
 import { Button } from "../../components/ui/Button"
 import { Card, RowCard } from "../../components/ui/Card"
@@ -14,6 +14,9 @@ import { theme, type ColorName } from "../../helpers/theme"
 import type { IconName } from "../../types/icons"
 import type { SignedOutScreenProps } from "../../types/navigation"
 
+/** In a shorter window the graphics shrink, so that both roles are visible without scrolling. */
+const MIN_REGULAR_HEIGHT = 700
+
 const ROLE_OPTIONS: { role: UserRole; description: string; icon: IconName; color: ColorName }[] = [
 	{ role: "teacher", description: "Set up and run classes", icon: "school", color: "primary" },
 	{ role: "student", description: "Keep up with homework. Free.", icon: "book", color: "accent" },
@@ -23,6 +26,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): 
 	// The role is permanent, so none is preselected.
 	const [selectedRole, setSelectedRole] = useState<UserRole | null>(null)
 	const [isSubmitted, setIsSubmitted] = useState(false)
+	const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT
 
 	function openProfileSetup(): void {
 		setIsSubmitted(true)
@@ -47,15 +51,19 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): 
 				<Headline
 					prominent
 					graphic={
-						<Card style={styles.logo}>
-							<Icon name="chatbubbles" size={56} />
+						<Card style={isCompact ? styles.compactLogo : styles.logo}>
+							<Icon name="chatbubbles" size={isCompact ? 36 : 56} />
 						</Card>
 					}
 					title="Chalkpost"
 					message={"Class messages, with no phone number\nand no email address."}
 				/>
 				<ExpiredAccountNotice />
-				<View role="radiogroup" aria-label="Your role" style={styles.roles}>
+				<View
+					role="radiogroup"
+					aria-label="Your role"
+					style={[styles.roles, !isCompact && styles.spacedRoles]}
+				>
 					{ROLE_OPTIONS.map(({ role, description, icon, color }) => {
 						const isSelected = role === selectedRole
 						return (
@@ -65,7 +73,7 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): 
 									aria-checked={isSelected}
 									title={ROLE_LABELS[role]}
 									subtitle={description}
-									leading={<IconCircle name={icon} fillColor={color} size={56} />}
+									leading={<IconCircle name={icon} fillColor={color} size={isCompact ? 42 : 56} />}
 									trailing={
 										<Icon
 											name={isSelected ? "checkmark-circle" : "ellipse-outline"}
@@ -87,7 +95,9 @@ export function WelcomeScreen({ navigation }: SignedOutScreenProps<"Welcome">): 
 
 const styles = StyleSheet.create({
 	logo: { padding: theme.spacing.lg },
-	roles: { gap: theme.spacing.sm, marginTop: theme.spacing.md },
+	compactLogo: { padding: theme.spacing.sm },
+	roles: { gap: theme.spacing.sm },
+	spacedRoles: { marginTop: theme.spacing.md },
 	role: {
 		paddingVertical: 14,
 		borderWidth: 2,

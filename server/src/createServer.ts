@@ -27,6 +27,9 @@ import { createBroadcaster, type SocketServer } from "./realtime/broadcaster"
 import { attachRedisAdapter } from "./realtime/redis"
 import { registerSocketHandlers } from "./realtime/socketHandlers"
 
+// Every client reconnects at once after a restart, which overflows Node's default of 511.
+const LISTEN_BACKLOG = 4_096
+
 export interface ChalkpostServer {
 	context: ServerContext
 	/** Listens on the configured host and port, and resolves to the base URL. */
@@ -78,11 +81,12 @@ export async function createServer(
 		? await attachRedisAdapter(io, context, config.redisUrl)
 		: null
 	const stopMaintenance = await startMaintenance(context, io)
+	const listenOptions = { host: config.host, port: config.port, backlog: LISTEN_BACKLOG }
 
 	return {
 		context,
 		listen: () =>
-			app.listen({ host: config.host, port: config.port }).catch((error: unknown) => {
+			app.listen(listenOptions).catch((error: unknown) => {
 				throw new StartupError(
 					`Cannot listen (${describeError(error)}). Set HOST to a local address and PORT to a free port.`,
 				)

@@ -1,5 +1,6 @@
 import type { Message } from "@chalkpost/protocol"
 import type { OutboxEntry } from "../types/outbox"
+import { getNextMidnight } from "./dates"
 
 export type ChatRow =
 	| { kind: "day"; key: string; timestamp: string | number }
@@ -9,12 +10,15 @@ export type ChatRow =
 /** Returns the rows newest first, with one separator per calendar day in the device's time zone. */
 export function buildChatRows(messages: Message[], entries: OutboxEntry[]): ChatRow[] {
 	const rows: ChatRow[] = []
-	let currentDay: string | undefined
+	let dayEndTime = -Infinity
 
 	function appendRow(row: ChatRow, timestamp: string | number): void {
-		const day = new Date(timestamp).toDateString()
-		if (day !== currentDay) rows.push({ kind: "day", key: `day:${row.key}`, timestamp })
-		currentDay = day
+		const date = new Date(timestamp)
+		// An unsent entry can be older than the messages above it, and must not repeat its day.
+		if (date.getTime() >= dayEndTime) {
+			rows.push({ kind: "day", key: `day:${row.key}`, timestamp })
+			dayEndTime = getNextMidnight(date).getTime()
+		}
 		rows.push(row)
 	}
 

@@ -34,17 +34,12 @@ export function getShortName(displayName: string): string {
 	return TITLE_PATTERN.test(firstWord) ? displayName : firstWord
 }
 
-/** Returns "MO" for "Maya Okafor" and "9B" for "9B Biology". */
+/** Returns "MO" for "Maya Okafor", "10A" for "10A Maths" and "AD" for "Art & Design". */
 export function getInitials(name: string): string {
-	const words = name.split(" ")
-	const className = /^\d\w(?= |$)/.exec(name)?.[0]
-	return (
-		className ??
-		words
-			.slice(0, 2)
-			.map((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? Array.from(word)[0])
-			.join("")
-	).toUpperCase()
+	const className = /^\d{1,2}[\p{L}\d](?![\p{L}\d])/u.exec(name)?.[0]
+	const letters = name.split(" ").flatMap((word) => /[\p{L}\p{N}]/u.exec(word)?.[0] ?? [])
+	const initials = letters.length > 0 ? letters.slice(0, 2) : Array.from(name).slice(0, 1)
+	return (className ?? initials.join("")).toUpperCase()
 }
 
 export function getMessagePreview({ deleted, text, attachment }: Message): string {

@@ -140,9 +140,10 @@ async function seedGroup(
 		clock.offsetMs = -ageMinutes * MINUTE_MS
 		const socket = await connectSocket(accounts[sender])
 		const attachmentId = fileName && (await uploadSampleFile(accounts[sender], groupId, fileName))
-		const { id: messageId } = await sendMessage(socket, groupId, text, attachmentId)
+		const { id: messageId, sequence } = await sendMessage(socket, groupId, text, attachmentId)
 		if (isPinned) await emitEvent(socket, "pin:set", { groupId, messageId, pinned: true })
 		socket.close()
+		await callApi(accounts[sender], "PUT", `${path}/read`, { sequence })
 	}
 	clock.offsetMs = 0
 }

@@ -50,7 +50,7 @@ export function createCredentialStorage({
 
 	async function sendRevocation(token: string): Promise<void> {
 		try {
-			await createHttpClient(apiUrl, { token })("POST", "/auth/signout", { data: {} })
+			await createHttpClient(apiUrl, { token })("POST", "/auth/signout")
 		} catch (error) {
 			if (getFailure(error).reason !== "unauthorized") return
 		}

@@ -34,6 +34,11 @@ export async function authenticateToken(context: ServerContext, token: unknown):
 	return caller
 }
 
+/** A client can delay a request body, so the token is checked again once the body has arrived. */
+export async function assertTokenValid({ pool }: ServerContext, caller: Caller): Promise<void> {
+	if (!(await findCaller(pool, caller))) throw createInvalidTokenError()
+}
+
 /** Locks the caller's user and token rows. Rejects if the token was revoked in the meantime. */
 export async function lockCaller(transaction: Database, caller: Caller): Promise<UserRow> {
 	const user = await lockUser(transaction, caller.id)

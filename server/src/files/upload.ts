@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto"
 import { rename, rm, stat, writeFile } from "node:fs/promises"
 import { FILE_TYPES, getPlanLimits, normalizeFileName, type FileType } from "@chalkpost/protocol"
 import type { FastifyRequest } from "fastify"
+import { assertTokenValid } from "../accounts/authentication"
 import type { ServerContext } from "../context"
 import { isDatabaseUnavailableError } from "../database/errors"
 import { ApiError } from "../errors"
@@ -70,6 +71,7 @@ export async function receiveUpload<Result>(
 		)
 		const fileType = await convertUpload(directory, id, purpose, maxFileBytes)
 		await flushDirectory(directory)
+		await assertTokenValid(context, caller)
 		return await commitFile({
 			id,
 			purpose,

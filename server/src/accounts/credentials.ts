@@ -15,6 +15,7 @@ export function signIn(context: ServerContext, normalizedKey: string): Promise<S
 			.forShare()
 			.executeTakeFirst()
 		if (!user) throw new ApiError("unauthorized", "body.recoveryKey matches no account")
+		await context.throttle.consumePoint("authenticationsPerAccount", user.id)
 		const { token, tokenHash } = generateToken()
 		await transaction
 			.insertInto("authTokens")

@@ -1,5 +1,6 @@
 import {
 	callApi,
+	connectSocket,
 	createFileForm,
 	emitEvent,
 	sendRequest,
@@ -38,6 +39,16 @@ test("an account has 50 socket events per 10 seconds across its sockets", async 
 	expect(refusals).toMatchObject([{ reason: "rate_limited" }])
 	expect(refusals[0].retryAfterSeconds).toBeLessThanOrEqual(10)
 	expect((await attemptSend(classmate, group.id)).ok).toBe(true)
+})
+
+test("an account has 300 sign-ins and socket handshakes a minute", async () => {
+	const { student } = await createClassroom(server)
+	const signIn = () =>
+		sendRequest(server, "POST", "/auth/signin", { recoveryKey: student.recoveryKey })
+	// The classroom's socket was the first.
+	expect(await collectStatuses(299, signIn)).toEqual([200])
+	expect((await signIn()).status).toBe(429)
+	await expect(connectSocket(student)).rejects.toThrow("rate_limited")
 })
 
 test("an account has 1,200 requests a minute across its tokens", async () => {

@@ -22,6 +22,8 @@ const QUOTA_LIMITS = {
 const THROTTLE_LIMITS = {
 	socketEventsPerAccount: { points: 50, windowSeconds: 10 },
 	requestsPerAccount: { points: 1_200, windowSeconds: 60 },
+	// Counts sign-ins and socket handshakes.
+	authenticationsPerAccount: { points: 300, windowSeconds: 60 },
 	uploadsPerAccount: { points: 200, windowSeconds: HOUR_SECONDS },
 }
 

@@ -2,6 +2,9 @@ import type { PushTokenRequest } from "@chalkpost/protocol"
 import { lockCaller, type Caller } from "../accounts/authentication"
 import type { ServerContext } from "../context"
 
+/** Bounds one member's share of a notification. The earliest sign-ins lose their push token. */
+const MAX_PUSH_TOKENS_PER_ACCOUNT = 10
+
 /** Binds the push token to the caller's auth token, replacing any earlier binding of either. */
 export function registerPushToken(
 	{ database }: ServerContext,
@@ -12,6 +15,14 @@ export function registerPushToken(
 	return database.transaction().execute(async (transaction) => {
 		await lockCaller(transaction, caller)
 		await transaction.deleteFrom("pushTokens").where("authTokenHash", "=", authTokenHash).execute()
+		const excessTokens = transaction
+			.selectFrom("pushTokens")
+			.innerJoin("authTokens", "authTokens.tokenHash", "pushTokens.authTokenHash")
+			.select("token")
+			.where("userId", "=", caller.id)
+			.orderBy("createdAt", "desc")
+			.offset(MAX_PUSH_TOKENS_PER_ACCOUNT - 1)
+		await transaction.deleteFrom("pushTokens").where("token", "in", excessTokens).execute()
 		await transaction
 			.insertInto("pushTokens")
 			.values({ token, platform, authTokenHash })

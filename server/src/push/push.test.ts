@@ -38,6 +38,16 @@ describe("recipients", () => {
 		expect(new Set(await listNotifiedTokens(classroom))).toEqual(new Set(expected))
 	})
 
+	test("are at most the 10 latest devices of an account", async () => {
+		const classroom = await createClassroom(server)
+		const tokens = []
+		for (let index = 0; index < 12; index++) {
+			server.clock.offsetMs += 1_000
+			tokens.push(await registerPushToken(await signInAgain(classroom.student)))
+		}
+		expect(new Set(await listNotifiedTokens(classroom))).toEqual(new Set(tokens.slice(2)))
+	})
+
 	test.each(
 		Object.entries({
 			"turning notifications off": (student) =>

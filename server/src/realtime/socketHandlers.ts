@@ -33,14 +33,17 @@ export function registerSocketHandlers(io: SocketServer, context: ServerContext)
 		runningEvents.add(runningEvent)
 	}
 
+	async function authenticateSocket(socket: ClientSocket): Promise<void> {
+		const { id, tokenHash } = await authenticateToken(context, socket.handshake.auth.token)
+		await context.throttle.consumePoint("authenticationsPerAccount", id)
+		socket.data = { userId: id, tokenHash }
+	}
+
 	// The message of a `connect_error` is an error reason. Only "unauthorized" refuses the token.
 	io.use((socket, next) => {
 		if (isDraining) return next(new Error("service_unavailable"))
-		authenticateToken(context, socket.handshake.auth.token).then(
-			({ id, tokenHash }) => {
-				socket.data = { userId: id, tokenHash }
-				next()
-			},
+		authenticateSocket(socket).then(
+			() => next(),
 			(error: unknown) => next(new Error(convertToApiError(error, context.logger).reason)),
 		)
 	})

@@ -5,6 +5,7 @@ test.each([
 	["Declaração 作业.pdf", "pdf", "Declaração 作业.pdf"],
 	["Photo.JPEG", "jpg", "Photo.JPEG"],
 	["../../notes.pdf", "pdf", "notes.pdf"],
+	["Homework 12/01/2027.pdf", "pdf", "Homework 12-01-2027.pdf"],
 	["C:\\Users\\Amira\\essay.docx", "docx", "essay.docx"],
 	["homework.exe", "pdf", "homework.exe.pdf"],
 	["essay\u202efdp\0.doc", "doc", "essayfdp.doc"],

@@ -21,6 +21,7 @@ export const FILE_TYPES = {
 } as const satisfies Record<string, FileType>
 
 const MAX_FILE_STEM_LENGTH = 200
+const DIRECTORY_PATTERN = /^(\w:|\.*)[/\\](.*[/\\])?/
 
 /** `extension` excludes the dot, and is "" if `fileName` has none. */
 export function splitFileName(fileName: string): { stem: string; extension: string } {
@@ -32,7 +33,8 @@ export function splitFileName(fileName: string): { stem: string; extension: stri
 
 /** Returns `rawName` without a directory, bounded in length, with an extension of `fileType`. */
 export function normalizeFileName(rawName: string, fileType: FileType): string {
-	const baseName = normalizeName(rawName.split(/[/\\]/).pop() ?? "")
+	// In a name that is not a path, such as "Homework 12/01.pdf", a slash becomes a hyphen.
+	const baseName = normalizeName(rawName.replace(DIRECTORY_PATTERN, "").replace(/[/\\]/g, "-"))
 	const parts = splitFileName(baseName)
 	const { stem, extension } = fileType.extensions.includes(parts.extension.toLowerCase())
 		? parts

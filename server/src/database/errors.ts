@@ -18,6 +18,11 @@ export function isDatabaseUnavailableError(error: unknown): boolean {
 	)
 }
 
+/** Whether `error` is a data exception or an integrity constraint violation. */
+export function isRowError(error: unknown): boolean {
+	return error instanceof pg.DatabaseError && /^2[23]/.test(error.code ?? "")
+}
+
 export function getViolatedConstraint(error: unknown): string | undefined {
 	return error instanceof pg.DatabaseError ? error.constraint : undefined
 }

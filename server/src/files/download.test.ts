@@ -44,6 +44,7 @@ test.each([
 	["100-199", 100, 199],
 	["900-", 900, 999],
 	["-50", 950, 999],
+	["-5000", 0, 999],
 	["990-5000", 990, 999],
 ])("Range %s returns bytes %i to %i", async (range, first, last) => {
 	const response = await uploadAndDownload(createFileForm(pdf, "a.pdf"), {

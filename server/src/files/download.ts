@@ -43,6 +43,9 @@ export async function sendFile(
 	variant: Exclude<FileVariant, "upload">,
 ): Promise<FastifyReply> {
 	const file = await loadReadableFile(context.database, request.params.id, request.caller.id)
+	// RFC 9110 answers a suffix longer than the file with all of it; @fastify/send answers 416.
+	const suffixLength = Number(/^bytes=-(\d+)$/.exec(request.headers.range ?? "")?.[1])
+	if (suffixLength > file.sizeBytes) request.headers.range = "bytes=0-"
 	const { statusCode, headers, stream, type } = await send(
 		request.raw,
 		getStorageName(file.id, variant),

@@ -1,7 +1,7 @@
 import { FILE_TYPES, MAX_IMAGE_PIXELS, type FileType } from "@chalkpost/protocol"
+import createConcurrencyLimit from "p-limit"
 import sharp, { type ResizeOptions } from "sharp"
 import { ApiError } from "../errors"
-import { createConcurrencyLimit } from "./concurrencyLimit"
 
 // The cache would keep deleted uploads open and their pixels in memory.
 sharp.cache(false)

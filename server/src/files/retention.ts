@@ -26,8 +26,15 @@ export async function deleteUnsentAttachments({ database, clock }: ServerContext
 		.execute()
 }
 
-/** Deletes the bytes that are due. Never rejects: a failed deletion stays queued for maintenance. */
-export async function purgeDeletedFiles(context: ServerContext): Promise<void> {
+/**
+ * Deletes the bytes that are due: those of `onlyFileId` if it is given, and none if it is null.
+ * Never rejects: a failed deletion stays queued for maintenance.
+ */
+export async function purgeDeletedFiles(
+	context: ServerContext,
+	onlyFileId?: string | null,
+): Promise<void> {
+	if (onlyFileId === null) return
 	const { database, clock, config, logger } = context
 
 	function logFailure(error: unknown): never[] {
@@ -35,10 +42,11 @@ export async function purgeDeletedFiles(context: ServerContext): Promise<void> {
 		return []
 	}
 
-	const dueFiles = await database
+	const query = database
 		.selectFrom("pendingFileDeletions")
 		.select("fileId")
 		.where("dueAt", "<=", clock.getCurrentTime())
+	const dueFiles = await (onlyFileId ? query.where("fileId", "=", onlyFileId) : query)
 		.execute()
 		.catch(logFailure)
 	for (const { fileId } of dueFiles) {

@@ -35,6 +35,11 @@ test.each([
 	["a PDF", "pdf", await createPdf(["Homework"])],
 	["a .doc", "doc", createCompoundFile(WORD_CLSID)],
 	["a .doc with 4096-byte sectors", "doc", createCompoundFile(WORD_CLSID, 12)],
+	[
+		"a .doc without a class id",
+		"doc",
+		Buffer.concat([createCompoundFile("0".repeat(32)), Buffer.from("WordDocument", "utf16le")]),
+	],
 	["a .docx", "docx", createDocx()],
 	[
 		"a .docx whose first entry is a 3 MB image",

@@ -26,9 +26,12 @@ async function isWordCompoundFile(path: string): Promise<boolean> {
 		const { buffer: header } = await file.read({ buffer: Buffer.alloc(512), position: 0 })
 		const sectorBytes = 2 ** header.readUInt16LE(SECTOR_SHIFT_OFFSET)
 		if (sectorBytes !== 512 && sectorBytes !== 4_096) return false
-		const position = (header.readUInt32LE(DIRECTORY_SECTOR_OFFSET) + 1) * sectorBytes + CLSID_OFFSET
-		const { buffer: clsid } = await file.read({ buffer: Buffer.alloc(16), position })
-		return WORD_CLSIDS.includes(clsid.toString("hex"))
+		const position = (header.readUInt32LE(DIRECTORY_SECTOR_OFFSET) + 1) * sectorBytes
+		const { buffer: directory } = await file.read({ buffer: Buffer.alloc(4_096), position })
+		const clsid = directory.toString("hex", CLSID_OFFSET, CLSID_OFFSET + 16)
+		// The class id is optional.
+		if (/^0+$/.test(clsid)) return directory.includes("WordDocument", 0, "utf16le")
+		return WORD_CLSIDS.includes(clsid)
 	} finally {
 		await file.close()
 	}

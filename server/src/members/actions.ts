@@ -27,13 +27,13 @@ export function updateMember(
 		const now = context.clock.getCurrentTime()
 		const target = await loadMember(transaction, groupId, actor, targetId)
 		const ownerLimits = await loadPlanLimits(transaction, group.ownerId, now)
-		const parties = `for a ${target.userRole} with role ${target.role} by role ${actor.role}`
+		const roleDescription = `(actor.role ${actor.role}, target.role ${target.role}, target.userRole ${target.userRole})`
 
 		if ("role" in request) {
 			const { role } = request
 			assertAllowed(
 				canChangeMemberRole(actor.role, target, role, ownerLimits),
-				`role ${role} ${parties}`,
+				`body.role ${role} ${roleDescription}`,
 			)
 			if (role === target.role) return target
 			await updateMembership(transaction, groupId, targetId, {
@@ -45,7 +45,7 @@ export function updateMember(
 			const { muteDuration } = request
 			assertAllowed(
 				canMuteMember(actor.role, target.role, muteDuration, ownerLimits),
-				`muteDuration ${muteDuration} ${parties}`,
+				`body.muteDuration ${muteDuration} ${roleDescription}`,
 			)
 			const mutedUntil = muteDuration && computeMutedUntil(muteDuration, now)
 			await updateMembership(transaction, groupId, targetId, { mutedUntil })

@@ -26,14 +26,14 @@ export async function deleteMessage(
 	userId: string,
 	messageId: string,
 ): Promise<void> {
-	await changeGroup(context, groupId, userId, async (change) => {
+	const deletedFileId = await changeGroup(context, groupId, userId, async (change) => {
 		const { transaction, recordEvent, group, membership } = change
 		const message = await loadGroupMessage(transaction, groupId, messageId)
 		assertAllowed(
 			canDeleteMessage(membership, message.senderId),
 			`Deletion of another user's message by role ${membership.role}`,
 		)
-		if (message.deleted) return
+		if (message.deleted) return null
 
 		const changedRevision = await recordEvent(groupId, "message:deleted", {
 			messageId,
@@ -44,11 +44,13 @@ export async function deleteMessage(
 			.set({ deleted: true, text: null, attachmentId: null, changedRevision })
 			.where("id", "=", messageId)
 			.execute()
-		await deleteFileRow(transaction, message.attachment?.id ?? null)
+		const fileId = message.attachment?.id ?? null
+		await deleteFileRow(transaction, fileId)
 		const remainingPinIds = group.pinnedMessageIds.filter((id) => id !== messageId)
 		await updatePinnedMessageIds(transaction, groupId, remainingPinIds)
+		return fileId
 	})
-	await purgeDeletedFiles(context)
+	await purgeDeletedFiles(context, deletedFileId)
 }
 
 export function setPin(

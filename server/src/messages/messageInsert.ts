@@ -1,6 +1,6 @@
 import type pg from "pg"
 import { createBatchedQuery } from "../database/batching"
-import { isDatabaseUnavailableError } from "../database/errors"
+import { isRowError } from "../database/errors"
 import { prepareRowListStatement, type RowListStatement } from "../database/queries"
 
 export interface NewMessageRow {
@@ -68,9 +68,9 @@ const insertUncontendedMessages = prepareInsert(
 	FOR KEY SHARE OF users SKIP LOCKED`,
 )
 
+/** One row's error rolls back the batch; the rows are then inserted separately. */
 function discardRolledBackBatch(error: unknown): InsertedRow[] {
-	// After a lost connection the batch may be committed.
-	if (isDatabaseUnavailableError(error)) throw error
+	if (!isRowError(error)) throw error
 	return []
 }
 

@@ -1,6 +1,14 @@
 import { useIsFocused } from "@react-navigation/native"
-import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from "react"
-import { FlatList, StyleSheet, View } from "react-native"
+import {
+	useCallback,
+	useEffect,
+	useMemo,
+	useRef,
+	useState,
+	type ReactElement,
+	type ReactNode,
+} from "react"
+import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native"
 import { buildChatRows, type ChatRow } from "../../helpers/chatRows"
 import { theme } from "../../helpers/theme"
 import { useIsForeground, useSession } from "../../hooks/useSession"
@@ -16,11 +24,18 @@ import { PendingMessageRow } from "./PendingMessageRow"
 
 /** Beyond this scroll offset, the user is reading older messages. */
 const FOLLOW_THRESHOLD = 60
+const RELEASE_BATCH_SIZE = 8
+const SCROLL_ANCHOR = { minIndexForVisible: 0 }
 
 interface MessageListProps {
 	groupId: string
 	timeline: Timeline
 	entries: OutboxEntry[]
+	hasUnreadMessages: boolean
+}
+
+function countSendingEntries(entries: OutboxEntry[]): number {
+	return entries.filter(({ status }) => status === "sending").length
 }
 
 function renderRow({ item }: { item: ChatRow }): ReactElement {
@@ -36,13 +51,18 @@ export function MessageList({
 	groupId,
 	timeline: { messages, hasOlder },
 	entries,
+	hasUnreadMessages,
 }: MessageListProps): ReactNode {
 	const { groupActions, outbox } = useSession()
 	const listRef = useRef<FlatList<ChatRow>>(null)
+	const scrollOffsetRef = useRef(0)
 	const olderPage = useSubmission()
 	const latestSequence = messages.at(-1)?.sequence ?? 0
 	// While the user reads older messages, newer ones are withheld so that the content stays still.
 	const [maxSequence, setMaxSequence] = useState(Infinity)
+	// A long catch-up replaces the timeline, and with it the messages that the user was reading.
+	if ((messages[0]?.sequence ?? 0) > maxSequence) setMaxSequence(Infinity)
+	const isFollowing = maxSequence === Infinity
 	const hasWithheldMessages = latestSequence > maxSequence
 	const rows = useMemo(
 		() =>
@@ -54,19 +74,39 @@ export function MessageList({
 	)
 
 	const isFocused = useIsFocused()
-	const isReading = useIsForeground() && isFocused && !hasWithheldMessages
+	const isReading = useIsForeground() && isFocused && isFollowing
 	useEffect(() => {
 		if (isReading) groupActions.markGroupRead(groupId)
 	}, [groupActions, groupId, isReading, latestSequence])
 
-	// Sending a message returns to the end of the chat.
+	// The list is inverted, so its end is at offset 0.
+	const scrollToEnd = useCallback(() => {
+		listRef.current?.scrollToOffset({ offset: 0, animated: false })
+		setMaxSequence(Infinity)
+	}, [])
+
+	// Sending or retrying a message returns to the end of the chat.
 	useEffect(
 		() =>
 			outbox.store.subscribe((state, previousState) => {
-				if (state.entries.length > previousState.entries.length) scrollToEnd(listRef.current)
+				if (countSendingEntries(state.entries) > countSendingEntries(previousState.entries))
+					scrollToEnd()
 			}),
-		[outbox],
+		[outbox, scrollToEnd],
 	)
+
+	/** Releases withheld messages in batches below the viewport, so that scrolling skips none. */
+	function handleScroll({ contentOffset, layoutMeasurement }: NativeScrollEvent): void {
+		const offset = contentOffset.y
+		const isApproachingEnd = offset < Math.min(scrollOffsetRef.current, layoutMeasurement.height)
+		scrollOffsetRef.current = offset
+		if (offset <= (hasWithheldMessages ? 0 : FOLLOW_THRESHOLD)) setMaxSequence(Infinity)
+		else if (isFollowing) setMaxSequence(latestSequence)
+		else if (isApproachingEnd) {
+			const withheldMessages = messages.filter(({ sequence }) => sequence > maxSequence)
+			setMaxSequence(withheldMessages[RELEASE_BATCH_SIZE - 1]?.sequence ?? latestSequence)
+		}
+	}
 
 	function loadOlderPage(): void {
 		if (hasOlder) olderPage.submit(() => groupActions.loadOlderMessages(groupId))
@@ -91,29 +131,22 @@ export function MessageList({
 				keyboardDismissMode="interactive"
 				contentContainerStyle={styles.content}
 				scrollEventThrottle={50}
-				onScroll={({ nativeEvent }) => {
-					const isFollowing = nativeEvent.contentOffset.y <= FOLLOW_THRESHOLD
-					setMaxSequence((current) => (isFollowing ? Infinity : Math.min(current, latestSequence)))
-				}}
+				onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+				maintainVisibleContentPosition={isFollowing ? undefined : SCROLL_ANCHOR}
 				onEndReached={olderPage.failure ? null : loadOlderPage}
 				onEndReachedThreshold={1}
 				ListFooterComponent={hasOlder ? olderPageStatus : null}
 			/>
-			{hasWithheldMessages && (
+			{!isFollowing && (hasWithheldMessages || hasUnreadMessages) && (
 				<Button
 					icon="arrow-down"
 					label="New messages"
 					style={styles.newMessagesButton}
-					onPress={() => scrollToEnd(listRef.current)}
+					onPress={scrollToEnd}
 				/>
 			)}
 		</View>
 	)
-}
-
-/** The list is inverted, so its end is at offset 0. */
-function scrollToEnd(list: FlatList<ChatRow> | null): void {
-	list?.scrollToOffset({ offset: 0, animated: false })
 }
 
 const styles = StyleSheet.create({

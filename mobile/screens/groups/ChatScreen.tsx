@@ -3,13 +3,13 @@ import type { ReactNode } from "react"
 import { useStore } from "zustand"
 import { useShallow } from "zustand/react/shallow"
 import { AddedByNotice } from "../../components/groups/AddedByNotice"
+import { GroupLoadingState } from "../../components/groups/GroupLoadingState"
 import { ChatFooter } from "../../components/messaging/ChatFooter"
 import { MessageList } from "../../components/messaging/MessageList"
 import { PinnedBar } from "../../components/messaging/PinnedBar"
 import { Avatar } from "../../components/ui/Avatar"
 import { Button, IconButton } from "../../components/ui/Button"
 import { EmptyState } from "../../components/ui/EmptyState"
-import { GroupLoadingState } from "../../components/groups/GroupLoadingState"
 import { Header } from "../../components/ui/Header"
 import { Screen } from "../../components/ui/Screen"
 import { formatCount } from "../../helpers/formatting"
@@ -28,7 +28,14 @@ export function ChatScreen({
 
 	function renderMessages(): ReactNode {
 		if (timeline.messages.length + entries.length > 0)
-			return <MessageList groupId={groupId} timeline={timeline} entries={entries} />
+			return (
+				<MessageList
+					groupId={groupId}
+					timeline={timeline}
+					entries={entries}
+					hasUnreadMessages={summary.unreadMessageCount > 0}
+				/>
+			)
 		if (summary.latestMessage) return <GroupLoadingState groupId={groupId} />
 		const needsMembers = canManageGroup(role).allowed && memberCount === 1
 		return (

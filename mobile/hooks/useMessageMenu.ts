@@ -8,6 +8,7 @@ import { useSession } from "./useSession"
 interface MessageMenu {
 	showMessageMenu: (message: Message) => void
 	showPendingMenu: (entry: OutboxEntry) => void
+	confirmEntryDeletion: (clientId: string) => void
 }
 
 function createCopyActions(text: string | null): SheetAction[] {
@@ -21,24 +22,35 @@ function createCopyActions(text: string | null): SheetAction[] {
 	]
 }
 
-function createDeleteAction(consequence: string, onConfirm: () => void): SheetAction {
-	return {
-		label: "Delete",
-		icon: "trash-outline",
-		isDestructive: true,
-		onPress: () =>
-			showDialog({
-				title: "Delete this message?",
-				message: consequence,
-				actions: [{ label: "Delete", isDestructive: true, onPress: onConfirm }],
-			}),
-	}
+function createDeleteAction(onPress: () => void): SheetAction {
+	return { label: "Delete", icon: "trash-outline", isDestructive: true, onPress }
+}
+
+function confirmDeletion(consequence: string, onConfirm: () => void): void {
+	showDialog({
+		title: "Delete this message?",
+		message: consequence,
+		actions: [{ label: "Delete", isDestructive: true, onPress: onConfirm }],
+	})
 }
 
 /** The long-press sheets. They read the stores when opened, so message rows need no subscription. */
 export function useMessageMenu(): MessageMenu {
 	const { userId, groups, groupActions, outbox } = useSession()
+
+	function confirmMessageDeletion(message: Message): void {
+		confirmDeletion("It will be deleted for everyone in the group.", () =>
+			runAction("Couldn’t delete this message", () => groupActions.deleteMessage(message)),
+		)
+	}
+
+	function confirmEntryDeletion(clientId: string): void {
+		confirmDeletion("It hasn’t been sent.", () => outbox.removeEntry(clientId))
+	}
+
 	return {
+		confirmEntryDeletion,
+
 		showMessageMenu(message) {
 			const summary = groups.getGroup(message.groupId)?.summary
 			if (!summary || message.deleted) return
@@ -56,13 +68,8 @@ export function useMessageMenu(): MessageMenu {
 						),
 				})
 			}
-			if (canDeleteMessage({ userId, role }, message.senderId).allowed) {
-				actions.push(
-					createDeleteAction("It is deleted for everyone in the group.", () =>
-						runAction("Couldn’t delete this message", () => groupActions.deleteMessage(message)),
-					),
-				)
-			}
+			if (canDeleteMessage({ userId, role }, message.senderId).allowed)
+				actions.push(createDeleteAction(() => confirmMessageDeletion(message)))
 			if (actions.length > 0)
 				showSheet({ title: "Message", message: getMessagePreview(message), actions })
 		},
@@ -70,7 +77,7 @@ export function useMessageMenu(): MessageMenu {
 		showPendingMenu({ clientId, text, status }) {
 			const actions = createCopyActions(text)
 			if (status === "failed")
-				actions.push(createDeleteAction("It hasn’t been sent.", () => outbox.removeEntry(clientId)))
+				actions.push(createDeleteAction(() => confirmEntryDeletion(clientId)))
 			if (actions.length > 0) showSheet({ title: "Unsent message", actions })
 		},
 	}

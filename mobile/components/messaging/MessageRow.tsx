@@ -1,4 +1,4 @@
-import { isAdminRole, type Message } from "@chalkpost/protocol"
+import { isAdminRole, type Member, type Message } from "@chalkpost/protocol"
 import { memo, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
 import { useStore } from "zustand"
@@ -15,15 +15,26 @@ import { Icon } from "../ui/Icon"
 import { AttachmentPreview } from "./AttachmentPreview"
 import { Bubble, BubbleCaption, BubbleText } from "./Bubble"
 
+const memberIndexes = new WeakMap<Member[], Map<string, Member>>()
+
+/** Every row calls this on every store change, so each `members` array is indexed once. */
+function findMember(members: Member[] | undefined, userId: string | null): Member | undefined {
+	if (!members || !userId) return undefined
+	let membersById = memberIndexes.get(members)
+	if (!membersById) {
+		membersById = new Map(members.map((member) => [member.userId, member]))
+		memberIndexes.set(members, membersById)
+	}
+	return membersById.get(userId)
+}
+
 export const MessageRow = memo(function MessageRow({ message }: { message: Message }): ReactNode {
 	const { groupId, senderId, text, attachment, deleted } = message
 	const { userId, groups } = useSession()
 	const { showMessageMenu } = useMessageMenu()
 	const sender = useStore(
 		groups.store,
-		useShallow(({ groupsById }) =>
-			groupsById[groupId]?.detail?.members.find((member) => member.userId === senderId),
-		),
+		useShallow(({ groupsById }) => findMember(groupsById[groupId]?.detail?.members, senderId)),
 	)
 	const senderName = sender?.displayName ?? message.senderDisplayName ?? DELETED_USER_LABEL
 	const isOwnRow = senderId === userId
@@ -43,7 +54,7 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
 			<Bubble isOwn={isOwn} hasAttachment={attachment !== null} onLongPress={showMenu}>
 				{!isOwnRow && (
 					<View style={styles.line}>
-						<AppText bold size="small" style={styles.senderName}>
+						<AppText bold size="small" numberOfLines={1} style={styles.senderName}>
 							{senderName}
 						</AppText>
 						{sender && isAdminRole(sender.role) && <Badge text="Admin" />}

@@ -14,6 +14,21 @@ import { ProgressBar } from "../ui/ProgressBar"
 import { Touchable } from "../ui/Touchable"
 import { Bubble, BubbleCaption, BubbleText } from "./Bubble"
 
+function FailureAction({ label, onPress }: { label: string; onPress: () => void }): ReactNode {
+	return (
+		<>
+			<AppText aria-hidden bold size="small" color="danger">
+				·
+			</AppText>
+			<Touchable style={styles.action} onPress={onPress}>
+				<AppText bold size="small" color="danger" style={styles.actionLabel}>
+					{label}
+				</AppText>
+			</Touchable>
+		</>
+	)
+}
+
 export const PendingMessageRow = memo(function PendingMessageRow({
 	entry,
 }: {
@@ -21,7 +36,7 @@ export const PendingMessageRow = memo(function PendingMessageRow({
 }): ReactNode {
 	const { clientId, text, file, status, failure } = entry
 	const { outbox } = useSession()
-	const { showPendingMenu } = useMessageMenu()
+	const { showPendingMenu, confirmEntryDeletion } = useMessageMenu()
 	const uploadFraction = useStore(outbox.store, (state) => state.uploadProgress[clientId])
 	const showMenu = (): void => showPendingMenu(entry)
 
@@ -56,11 +71,8 @@ export const PendingMessageRow = memo(function PendingMessageRow({
 					<AppText bold size="small" color="danger">
 						failed
 					</AppText>
-					<Touchable style={styles.statusLine} onPress={() => outbox.retryMessage(clientId)}>
-						<AppText bold size="small" color="danger" style={styles.retryLabel}>
-							Retry
-						</AppText>
-					</Touchable>
+					<FailureAction label="Retry" onPress={() => outbox.retryMessage(clientId)} />
+					<FailureAction label="Delete" onPress={() => confirmEntryDeletion(clientId)} />
 				</View>
 			)}
 		</View>
@@ -72,5 +84,6 @@ const styles = StyleSheet.create({
 	file: { marginVertical: 4 },
 	statusLine: { flexDirection: "row", alignItems: "center", justifyContent: "flex-end", gap: 6 },
 	failure: { maxWidth: "80%", marginTop: theme.spacing.xs, textAlign: "right" },
-	retryLabel: { textDecorationLine: "underline" },
+	action: { alignItems: "center", justifyContent: "center" },
+	actionLabel: { textDecorationLine: "underline" },
 })

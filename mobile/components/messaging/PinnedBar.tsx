@@ -1,6 +1,7 @@
 import type { Message } from "@chalkpost/protocol"
 import { Fragment, useState, type ReactNode } from "react"
 import { ScrollView, StyleSheet, View } from "react-native"
+import { formatDate } from "../../helpers/dates"
 import { getMessagePreview } from "../../helpers/formatting"
 import { theme } from "../../helpers/theme"
 import { AppText } from "../ui/AppText"
@@ -16,11 +17,13 @@ interface PinnedListProps {
 
 /** Displays each pin in full, latest pin first. */
 export function PinnedList({ pinnedMessages, renderAction }: PinnedListProps): ReactNode {
+	const messages = [...pinnedMessages].reverse()
+	const dates = messages.map(({ sentAt }) => formatDate(sentAt))
 	return (
 		<ScrollView testID="pinned-list" contentContainerStyle={styles.list}>
-			{[...pinnedMessages].reverse().map((message) => (
+			{messages.map((message, index) => (
 				<Fragment key={message.id}>
-					<DaySeparator timestamp={message.sentAt} />
+					{dates[index] !== dates[index - 1] && <DaySeparator timestamp={message.sentAt} />}
 					<MessageRow message={message} />
 					{renderAction?.(message)}
 				</Fragment>
@@ -34,7 +37,7 @@ export function PinnedBar({ pinnedMessages }: { pinnedMessages: Message[] }): Re
 	const latestPin = pinnedMessages.at(-1)
 	if (!latestPin) return null
 	return (
-		<View testID="pinned-bar" style={styles.bar}>
+		<View testID="pinned-bar" style={[styles.bar, isExpanded && styles.expandedBar]}>
 			<Touchable
 				aria-expanded={isExpanded}
 				style={styles.toggle}
@@ -56,6 +59,13 @@ export function PinnedBar({ pinnedMessages }: { pinnedMessages: Message[] }): Re
 
 const styles = StyleSheet.create({
 	bar: { maxHeight: "55%", backgroundColor: theme.colors.primaryTint },
+	expandedBar: {
+		zIndex: 1,
+		paddingBottom: theme.spacing.sm,
+		borderBottomWidth: 2,
+		borderColor: theme.colors.primary,
+		boxShadow: theme.shadows.floating,
+	},
 	toggle: {
 		flexDirection: "row",
 		alignItems: "center",

@@ -35,7 +35,7 @@ test.each([
 test("getLengthErrorText names the violated bound", () => {
 	const getErrorText = (schema, value) => getLengthErrorText(schema.safeParse(value).error)
 	expect(getErrorText(displayNameSchema, "M")).toBe("Enter at least 2 characters.")
-	expect(getErrorText(groupNameSchema, " ")).toBe("Enter at least 1 character.")
+	expect(getErrorText(groupNameSchema, " ")).toBe("This can’t be empty.")
 	expect(getErrorText(groupNameSchema, "x".repeat(61))).toBe("Use at most 60 characters.")
 	expect(getErrorText(groupNameSchema, "🧪".repeat(60))).toBeNull()
 })

@@ -61,7 +61,6 @@ export function getLengthErrorText(error: z.ZodError | undefined): string | null
 	const issue = error?.issues[0]
 	if (issue?.code === "too_big")
 		return `Use at most ${formatCount(Number(issue.maximum), "character")}.`
-	if (issue?.code === "too_small")
-		return `Enter at least ${formatCount(Number(issue.minimum), "character")}.`
-	return null
+	if (issue?.code !== "too_small") return null
+	return issue.minimum > 1 ? `Enter at least ${issue.minimum} characters.` : "This can’t be empty."
 }

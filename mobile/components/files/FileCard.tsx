@@ -21,6 +21,7 @@ export function FileCard({ file, style, ...props }: FileCardProps): ReactNode {
 	return (
 		<Row
 			title={file.fileName}
+			maxTitleLines={3}
 			subtitle={`${FILE_KIND_LABELS[kind]} · ${formatFileSize(file.sizeBytes)}`}
 			leading={
 				<View aria-hidden style={styles.icon}>

@@ -5,12 +5,12 @@ import {
 	type CreateGroupRequest,
 	type GroupSummary,
 } from "@chalkpost/protocol"
+import { useNavigation } from "@react-navigation/native"
 import { useState, type ReactNode } from "react"
 import { useDiscardGuard } from "../../hooks/useDiscardGuard"
 import { useUser } from "../../hooks/useSession"
 import { useSubmission } from "../../hooks/useSubmission"
 import { useTextField } from "../../hooks/useTextField"
-import { useNavigation } from "@react-navigation/native"
 import type { SignedInNavigation } from "../../types/navigation"
 import { ImageField, type ImageChange } from "../files/ImageField"
 import { Card } from "../ui/Card"

@@ -8,6 +8,8 @@ import { Touchable, type TouchableProps } from "./Touchable"
 export interface RowProps extends Omit<TouchableProps, "children"> {
 	title: string
 	titleColor?: ColorName
+	/** Truncates the title after this many lines. */
+	maxTitleLines?: number
 	/** Displayed after the title. */
 	titleAccessory?: ReactNode
 	subtitle?: string
@@ -23,6 +25,7 @@ export interface RowProps extends Omit<TouchableProps, "children"> {
 export function Row({
 	title,
 	titleColor,
+	maxTitleLines,
 	titleAccessory,
 	subtitle,
 	subtitleAccessory,
@@ -38,7 +41,12 @@ export function Row({
 			{leading}
 			<View style={styles.texts}>
 				<View style={styles.line}>
-					<AppText bold color={titleColor} numberOfLines={numberOfLines} style={styles.text}>
+					<AppText
+						bold
+						color={titleColor}
+						numberOfLines={numberOfLines ?? maxTitleLines}
+						style={styles.text}
+					>
 						{title}
 					</AppText>
 					{titleAccessory}

@@ -10,6 +10,7 @@ interface ScreenProps extends PropsWithChildren {
 	header?: ReactNode
 	/** Stays visible below the content and above the keyboard. */
 	footer?: ReactNode
+	/** Also the background of `footer`. */
 	bottomInsetColor?: ColorName
 }
 
@@ -27,8 +28,9 @@ export function Screen({
 			{header ?? <View style={{ height: top }} />}
 			{isSignedIn && <OfflineBanner />}
 			<View style={styles.body}>{children}</View>
-			{footer ? <View style={styles.footer}>{footer}</View> : null}
-			<View style={{ height: bottom, backgroundColor: theme.colors[bottomInsetColor] }} />
+			<View style={{ paddingBottom: bottom, backgroundColor: theme.colors[bottomInsetColor] }}>
+				{footer ? <View style={styles.footer}>{footer}</View> : null}
+			</View>
 		</KeyboardAvoidingView>
 	)
 }

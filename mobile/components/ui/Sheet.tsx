@@ -25,6 +25,8 @@ function Backdrop(props: BottomSheetBackdropProps): ReactNode {
 	return (
 		<BottomSheetBackdrop
 			{...props}
+			opacity={1}
+			style={[props.style, styles.backdrop]}
 			appearsOnIndex={0}
 			disappearsOnIndex={-1}
 			accessibilityLabel="Close menu"
@@ -102,6 +104,7 @@ export function Sheet({ title, message, actions, onClose }: SheetProps): ReactNo
 }
 
 const styles = StyleSheet.create({
+	backdrop: { backgroundColor: theme.colors.backdrop },
 	background: { backgroundColor: theme.colors.surface, borderRadius: theme.radii.card },
 	handle: {
 		alignSelf: "center",

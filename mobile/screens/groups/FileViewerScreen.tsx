@@ -33,7 +33,9 @@ export function FileViewerScreen({
 
 	const isDeleted = group.timeline.messages.some(({ id, deleted }) => deleted && id === messageId)
 	useEffect(() => {
-		if (isDeleted) navigation.goBack()
+		if (!isDeleted) return
+		navigation.goBack()
+		showToast({ text: "This file was deleted" })
 	}, [isDeleted, navigation])
 
 	async function saveFile(localFile: LocalFile): Promise<void> {
@@ -50,7 +52,7 @@ export function FileViewerScreen({
 		return (
 			<ScrollContent centered>
 				<Card>
-					<FileCard file={attachment} />
+					<FileCard file={attachment} maxTitleLines={undefined} />
 					{download.status === "downloading" && (
 						<ProgressBar label="Downloading" fraction={download.fraction} />
 					)}
@@ -75,6 +77,7 @@ export function FileViewerScreen({
 
 	return (
 		<Screen
+			bottomInsetColor="surface"
 			header={
 				<Header title={attachment.fileName} subtitle={formatFileSize(attachment.sizeBytes)} />
 			}
@@ -107,6 +110,6 @@ export function FileViewerScreen({
 }
 
 const styles = StyleSheet.create({
-	buttons: { flexDirection: "row", gap: theme.spacing.xs },
+	buttons: { flexDirection: "row", gap: theme.spacing.xs, marginTop: 4 },
 	button: { flex: 1 },
 })

@@ -5,12 +5,29 @@ import type { Push, PushPermission } from "../adapters"
 /** Equal to `defaultChannel` in the app config. */
 const CHANNEL_ID = "messages"
 
-function convertPermission({
-	granted,
+async function createChannel(): Promise<void> {
+	if (Platform.OS !== "android") return
+	await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+		name: "Class messages",
+		importance: Notifications.AndroidImportance.HIGH,
+	})
+}
+
+async function convertPermission({
 	status,
-}: Notifications.NotificationPermissionsStatus): PushPermission {
-	if (granted) return "granted"
-	return status === Notifications.PermissionStatus.UNDETERMINED ? "undetermined" : "denied"
+	canAskAgain,
+}: Notifications.NotificationPermissionsStatus): Promise<PushPermission> {
+	if (Platform.OS !== "android" || status !== Notifications.PermissionStatus.DENIED) return status
+	// Android 13 reports the same values before the first prompt and after one refusal. The channel
+	// distinguishes them, because it is created with the prompt.
+	const isUnprompted = canAskAgain && !(await Notifications.getNotificationChannelAsync(CHANNEL_ID))
+	return isUnprompted ? "undetermined" : "denied"
+}
+
+/** FCM's `data` arrives in `content.data`, but the top-level APNs keys only in `trigger.payload`. */
+function getGroupId({ content, trigger }: Notifications.NotificationRequest): unknown {
+	const payload = trigger && "payload" in trigger ? trigger.payload : undefined
+	return payload?.groupId ?? content.data?.groupId
 }
 
 // No notification handler is set, so the system displays nothing while the app is in the
@@ -20,16 +37,13 @@ export const push: Push = {
 
 	async requestPermission() {
 		// Android prompts only once a channel exists.
-		if (Platform.OS === "android") {
-			await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-				name: "Class messages",
-				importance: Notifications.AndroidImportance.HIGH,
-			})
-		}
+		await createChannel()
 		return convertPermission(await Notifications.requestPermissionsAsync())
 	},
 
 	async getToken() {
+		// Android 12 and earlier grant the permission without `requestPermission`.
+		await createChannel()
 		// This rejects on Android if the build has no Firebase settings.
 		const deviceToken = await Notifications.getDevicePushTokenAsync().catch(() => null)
 		return (
@@ -45,7 +59,7 @@ export const push: Push = {
 			{ request }: Notifications.Notification,
 			wasTapped: boolean,
 		): void {
-			const groupId = request.content.data?.groupId
+			const groupId = getGroupId(request)
 			if (typeof groupId === "string") listener({ groupId, wasTapped })
 		}
 

@@ -1,16 +1,23 @@
 import { FILE_TYPES, normalizeFileName, splitFileName, type FileType } from "@chalkpost/protocol"
 import { getDocumentAsync } from "expo-document-picker"
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator"
+import { ImageManipulator, SaveFormat, type ImageRef } from "expo-image-manipulator"
 import {
 	launchCameraAsync,
 	launchImageLibraryAsync,
 	requestCameraPermissionsAsync,
+	type ImagePickerOptions,
+	type ImagePickerResult,
 } from "expo-image-picker"
+import { Platform } from "react-native"
 import { ClientError } from "../../helpers/clientError"
 import type { LocalFile } from "../../types/files"
 import type { LocalFiles } from "../adapters"
 
+const IMAGE_PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"] }
 const JPEG_QUALITY = 0.85
+/** Keeps a 12-megapixel photo whole. A 50-megapixel one would exceed a student's file limit. */
+const MAX_JPEG_EDGE_PIXELS = 4_096
+const IOS_DISMISSAL_DURATION_MS = 600
 
 export type FileSource = "library" | "camera" | "document"
 
@@ -25,14 +32,21 @@ interface PickedAsset {
 	mimeType?: string
 }
 
+async function launchCamera(): Promise<ImagePickerResult> {
+	const denial = new ClientError("camera_denied", "The camera permission is denied")
+	if (!(await requestCameraPermissionsAsync()).granted) throw denial
+	// On Android 9 and earlier, this call also requests the storage permission.
+	return launchCameraAsync(IMAGE_PICKER_OPTIONS).catch((error: unknown) => {
+		throw /rejected permissions/i.test(String(error)) ? denial : error
+	})
+}
+
 async function launchPicker(source: FileSource): Promise<PickedAsset | undefined> {
 	// Every type can be selected, so that an unsupported one gets an explanation.
 	if (source === "document") return (await getDocumentAsync({ base64: false })).assets?.[0]
-	if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) {
-		throw new ClientError("camera_denied", "The camera permission is denied")
-	}
-	const launchImagePicker = source === "camera" ? launchCameraAsync : launchImageLibraryAsync
-	const asset = (await launchImagePicker({ mediaTypes: ["images"] })).assets?.[0]
+	const result =
+		source === "camera" ? await launchCamera() : await launchImageLibraryAsync(IMAGE_PICKER_OPTIONS)
+	const asset = result.assets?.[0]
 	return (
 		asset && {
 			uri: asset.uri,
@@ -57,22 +71,30 @@ function selectFileType({ name, mimeType }: PickedAsset): FileType {
 }
 
 async function convertToJpeg({ uri, name }: PickedAsset): Promise<PickedAsset> {
+	const context = ImageManipulator.manipulate(uri)
+	let image: ImageRef | undefined
 	try {
-		const image = await ImageManipulator.manipulate(uri).renderAsync()
+		image = await context.renderAsync()
+		const longerEdge = image.width >= image.height ? "width" : "height"
+		if (image[longerEdge] > MAX_JPEG_EDGE_PIXELS) {
+			image.release()
+			image = await context.resize({ [longerEdge]: MAX_JPEG_EDGE_PIXELS }).renderAsync()
+		}
 		const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })
 		return { uri: result.uri, name: splitFileName(name).stem }
 	} catch (error) {
 		throw new ClientError("unsupported_file_type", `Decoding the image failed: ${String(error)}`)
+	} finally {
+		// A bitmap takes 4 bytes per pixel, and would otherwise live until a garbage collection.
+		image?.release()
+		context.release()
 	}
 }
 
-/** Resolves to a file that is ready to upload, or to null if the user cancels. */
-export async function pickFile(
-	source: FileSource,
+async function prepareUpload(
+	asset: PickedAsset,
 	{ localFiles, maxFileBytes }: PickOptions,
-): Promise<LocalFile | null> {
-	const asset = await launchPicker(source)
-	if (!asset) return null
+): Promise<LocalFile> {
 	const fileType = selectFileType(asset)
 	// Android returns HEIC under a .jpeg name, so apparent JPEGs are converted too.
 	const { uri, name } = fileType === FILE_TYPES.jpg ? await convertToJpeg(asset) : asset
@@ -89,5 +111,22 @@ export async function pickFile(
 		sizeBytes,
 		fileName: normalizeFileName(name, fileType),
 		mimeType: fileType.mimeType,
+	}
+}
+
+/** Resolves to a file that is ready to upload, or to null if the user cancels. */
+export async function pickFile(
+	source: FileSource,
+	options: PickOptions,
+): Promise<LocalFile | null> {
+	try {
+		const asset = await launchPicker(source)
+		return asset ? await prepareUpload(asset, options) : null
+	} catch (error) {
+		// An iOS picker settles before it is dismissed, and until then presenting a dialog can fail.
+		if (Platform.OS === "ios") {
+			await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS))
+		}
+		throw error
 	}
 }

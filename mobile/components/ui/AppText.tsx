@@ -21,6 +21,7 @@ export function AppText({
 		fontFamily: bold ? theme.fonts.bold : theme.fonts.regular,
 		fontSize: theme.fontSizes[size],
 		color: theme.colors[color],
+		minWidth: 0,
 		textAlign: centered ? "center" : undefined,
 	} as const
 	return <Text {...props} style={[textStyle, style]} />

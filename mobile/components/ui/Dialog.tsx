@@ -1,7 +1,8 @@
 import type { ReactNode } from "react"
-import { Modal, ScrollView, StyleSheet } from "react-native"
+import { ScrollView, StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
+import { useModalBehavior } from "../../hooks/useModalBehavior"
 import type { DialogOptions } from "../../stores/overlays"
 import { AppText } from "./AppText"
 import { Button } from "./Button"
@@ -11,15 +12,17 @@ interface DialogProps extends DialogOptions {
 	onClose: () => void
 }
 
+/** Not a `Modal`, which iOS never presents if a picker or a share sheet is open at the time. */
 export function Dialog({ title, message, content, actions = [], onClose }: DialogProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
+	useModalBehavior(onClose)
 	return (
-		<Modal
-			transparent
-			statusBarTranslucent
-			navigationBarTranslucent
+		<View
+			role="dialog"
+			aria-modal
 			aria-label={title}
-			onRequestClose={onClose}
+			style={StyleSheet.absoluteFill}
+			onAccessibilityEscape={onClose}
 		>
 			<ScrollView
 				style={styles.backdrop}
@@ -46,7 +49,7 @@ export function Dialog({ title, message, content, actions = [], onClose }: Dialo
 					<Button variant="tinted" label={actions.length > 0 ? "Cancel" : "OK"} onPress={onClose} />
 				</Card>
 			</ScrollView>
-		</Modal>
+		</View>
 	)
 }
 

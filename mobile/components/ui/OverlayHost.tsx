@@ -33,12 +33,13 @@ function BusyOverlay(): ReactNode {
 /** Renders the state of `overlayStore` above `children`. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {
 	const { sheet, dialog, toast, runningActionCount } = useStore(overlayStore)
+	const isCovered = sheet !== null || dialog !== null
 	return (
 		<View style={styles.host}>
 			<View
 				style={styles.host}
-				accessibilityElementsHidden={sheet !== null}
-				importantForAccessibility={sheet ? "no-hide-descendants" : "auto"}
+				accessibilityElementsHidden={isCovered}
+				importantForAccessibility={isCovered ? "no-hide-descendants" : "auto"}
 				collapsable={false}
 			>
 				{children}

@@ -4,10 +4,11 @@ import BottomSheet, {
 	type BottomSheetBackdropProps,
 	type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet"
-import { useEffect, type ReactNode } from "react"
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from "react-native"
+import type { ReactNode } from "react"
+import { StyleSheet, View } from "react-native"
 import { useSafeAreaInsets } from "react-native-safe-area-context"
 import { theme } from "../../helpers/theme"
+import { useModalBehavior } from "../../hooks/useModalBehavior"
 import type { SheetOptions } from "../../stores/overlays"
 import { AppText } from "./AppText"
 import { Badge } from "./Badge"
@@ -41,15 +42,7 @@ function Background({ style }: BottomSheetBackgroundProps): ReactNode {
 
 export function Sheet({ title, message, actions, onClose }: SheetProps): ReactNode {
 	const { top, bottom } = useSafeAreaInsets()
-	useEffect(() => {
-		Keyboard.dismiss()
-		if (Platform.OS !== "android") return
-		const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-			onClose()
-			return true
-		})
-		return () => subscription.remove()
-	}, [onClose])
+	useModalBehavior(onClose)
 
 	return (
 		<BottomSheet

@@ -8,7 +8,6 @@ import {
 	type ImagePickerOptions,
 	type ImagePickerResult,
 } from "expo-image-picker"
-import { Platform } from "react-native"
 import { ClientError } from "../../helpers/clientError"
 import type { LocalFile } from "../../types/files"
 import type { LocalFiles } from "../adapters"
@@ -17,7 +16,6 @@ const IMAGE_PICKER_OPTIONS: ImagePickerOptions = { mediaTypes: ["images"] }
 const JPEG_QUALITY = 0.85
 /** Keeps a 12-megapixel photo whole. A 50-megapixel one would exceed a student's file limit. */
 const MAX_JPEG_EDGE_PIXELS = 4_096
-const IOS_DISMISSAL_DURATION_MS = 600
 
 export type FileSource = "library" | "camera" | "document"
 
@@ -119,14 +117,6 @@ export async function pickFile(
 	source: FileSource,
 	options: PickOptions,
 ): Promise<LocalFile | null> {
-	try {
-		const asset = await launchPicker(source)
-		return asset ? await prepareUpload(asset, options) : null
-	} catch (error) {
-		// An iOS picker settles before it is dismissed, and until then presenting a dialog can fail.
-		if (Platform.OS === "ios") {
-			await new Promise((resolve) => setTimeout(resolve, IOS_DISMISSAL_DURATION_MS))
-		}
-		throw error
-	}
+	const asset = await launchPicker(source)
+	return asset ? prepareUpload(asset, options) : null
 }

@@ -72,12 +72,7 @@ export function createApi(sendRequest: SendRequest, localFiles: LocalFiles): Api
 		// React Native percent-encodes the part's own file name.
 		data.append("fileName", file.fileName)
 		data.append("file", await localFiles.createFormPart(file))
-		// Without the header, axios on React Native labels the body as URL-encoded.
-		return sendRequest(method, path, {
-			...options,
-			data,
-			headers: { "Content-Type": "multipart/form-data" },
-		})
+		return sendRequest(method, path, { ...options, data })
 	}
 
 	function setImage<Body>(path: string, file: LocalFile | null): Promise<Body> {

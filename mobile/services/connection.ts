@@ -59,6 +59,11 @@ export function createConnection(
 		let hasNetwork = true
 		let reconnectTimer: ReturnType<typeof setTimeout> | undefined
 
+		function connectSocket(): void {
+			hasNetwork = true
+			socket.connect()
+		}
+
 		function disconnectSocket(): void {
 			hasNetwork = false
 			clearTimeout(reconnectTimer)
@@ -96,13 +101,15 @@ export function createConnection(
 		const unsubscribeFromDevice = subscribeToDevice({
 			onNetworkChange(isAvailable) {
 				if (isAvailable === hasNetwork) return
-				if (!isAvailable) return disconnectSocket()
-				hasNetwork = true
-				socket.connect()
+				if (isAvailable) connectSocket()
+				else disconnectSocket()
 			},
 			onForegroundChange(isForeground) {
 				store.setState({ isForeground })
-				if (isForeground && socket.connected) listener.onSyncRequired()
+				if (!isForeground) return
+				if (socket.connected) listener.onSyncRequired()
+				// iOS reports no network change while the app is in the background.
+				else if (!hasNetwork) connectSocket()
 			},
 		})
 		signal.addEventListener("abort", () => {

@@ -86,7 +86,7 @@ export function createHttpClient(
 				url,
 				signal: controller.signal,
 				onUploadProgress: isUpload ? handleProgress : undefined,
-				onDownloadProgress: config.responseType ? handleProgress : undefined,
+				onDownloadProgress: isUpload ? undefined : handleProgress,
 			})
 			.catch((error: unknown) => {
 				const abortReason = isCancelled() ? "cancelled" : "timeout"

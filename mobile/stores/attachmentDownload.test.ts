@@ -1,3 +1,4 @@
+import { callApi } from "@chalkpost/dev/server/scriptedClient"
 import { createChat, flushEvents, listAppFiles } from "@chalkpost/dev/testing/appScenario"
 import { createPdfOfSize } from "@chalkpost/dev/testing/fileFixtures"
 import { suspendNextCall } from "@chalkpost/dev/testing/gate"
@@ -5,6 +6,7 @@ import { startInterceptedServer } from "@chalkpost/dev/testing/interceptedServer
 import { uploadAttachment } from "@chalkpost/dev/testing/uploads"
 import { BYTES_PER_MEGABYTE } from "@chalkpost/protocol"
 import { describe, expect, test, vi } from "vitest"
+import { updateTimeline } from "./groupFetches"
 
 const server = await startInterceptedServer()
 const TWO_RANGE_PDF = createPdfOfSize(4 * BYTES_PER_MEGABYTE + 1_000)
@@ -99,4 +101,22 @@ describe.each([
 		await expect(download).rejects.toMatchObject({ reason: "file_missing" })
 		expect(listAppFiles(chat.device)).toEqual([])
 	})
+})
+
+test("the deletion of a message older than the timeline is known", async () => {
+	const { session, owner, groupId, message, postMessage } = await createChatWithFile(
+		createPdfOfSize(1_000),
+	)
+	const latestMessage = await postMessage("Later")
+	await flushEvents(session)
+	updateTimeline(session.groups, groupId, (timeline) => ({
+		...timeline,
+		messages: [latestMessage],
+		hasOlder: true,
+	}))
+	expect(session.groups.isMessageDeleted(groupId, message.id)).toBe(false)
+
+	await callApi(owner, "DELETE", `/groups/${groupId}/messages/${message.id}`)
+	await flushEvents(session)
+	expect(session.groups.isMessageDeleted(groupId, message.id)).toBe(true)
 })

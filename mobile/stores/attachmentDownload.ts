@@ -16,12 +16,7 @@ export async function downloadMessageAttachment(
 ): Promise<LocalFile> {
 	const directory = getDownloadDirectory(userId, groupId, messageId)
 	const file = await downloadAttachment(api, dependencies, directory, attachment, options)
-	const messages = groups.getGroup(groupId)?.timeline.messages
-	if (
-		signal.aborted ||
-		!messages ||
-		messages.some(({ id, deleted }) => deleted && id === messageId)
-	) {
+	if (signal.aborted || !groups.getGroup(groupId) || groups.isMessageDeleted(groupId, messageId)) {
 		await dependencies.localFiles.deletePath(directory).catch(ignoreError)
 		throw new ClientError("file_missing", `messageId ${messageId} is no longer accessible`)
 	}

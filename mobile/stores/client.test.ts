@@ -21,6 +21,7 @@ import { expectFreshReplica } from "@chalkpost/dev/testing/replicaAssertions"
 import { startStubServer } from "@chalkpost/dev/testing/stubServer"
 import { waitUntil } from "@chalkpost/dev/testing/waitUntil"
 import { describe, expect, onTestFinished, test, vi } from "vitest"
+import { ClientError } from "../helpers/clientError"
 
 const server = await startInterceptedServer()
 const SIGNED_OUT = { status: "signed_out", expiredAccount: null }
@@ -188,6 +189,13 @@ describe("sign-out", () => {
 	})
 })
 
+test("a return to the foreground reconnects although no network change was reported", async () => {
+	const { session, device } = await createChat(server)
+	device.setNetwork(false)
+	device.setForeground(true)
+	await expect.poll(() => session.connection.store.getState().status, POLL_OPTIONS).toBe("online")
+})
+
 describe("account deletion", () => {
 	const UNAUTHORIZED = { reason: "unauthorized" }
 
@@ -217,6 +225,18 @@ describe("account deletion", () => {
 		await completeDeletion(chat.app)
 
 		expectNoLocalData(chat)
+	})
+
+	test("after a failed attempt, a later 401 keeps the recovery key", async () => {
+		const { app, session } = await createChat(server)
+		vi.spyOn(session.api, "deleteUser").mockRejectedValue(new ClientError("timeout", "No response"))
+		const getUser = vi.spyOn(session.api, "getUser")
+		await expect(app.deleteAccount()).rejects.toMatchObject({ reason: "timeout" })
+		await waitUntil(() => getUser.mock.settledResults.some(({ type }) => type === "fulfilled"))
+
+		await callApi({ url: server.url, token: session.token }, "POST", "/auth/signout")
+		await waitForSignOut(app)
+		expect(app.store.getState().expiredAccount).toEqual(session.account.store.getState())
 	})
 
 	test("a request with a revoked token is not reported as a deletion", async () => {

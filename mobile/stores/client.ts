@@ -7,6 +7,7 @@ import {
 } from "@chalkpost/protocol"
 import { createStore, type StoreApi } from "zustand/vanilla"
 import { getFailure, ignoreError, isTransientFailure } from "../helpers/clientError"
+import { createRetryingTask } from "../helpers/retryingTask"
 import { createSerialQueue } from "../helpers/serialQueue"
 import type { ClientDependencies } from "../services/adapters"
 import { createCredentialStorage, type Credentials } from "../services/credentialStorage"
@@ -75,6 +76,16 @@ export function createClient(dependencies: ClientDependencies): Client {
 			if (getSession() !== session) return
 			await endSession(session, isDeleted ? null : session.account.store.getState())
 		})
+	}
+
+	/** Discards `outcome` once the account proves to exist, so that a later 401 keeps the outbox. */
+	function verifyDeletionOutcome(session: Session, outcome: Promise<boolean>): void {
+		const isCurrent = (): boolean => deletionOutcomes.get(session) === outcome
+		async function probeAccount(): Promise<void> {
+			await session.api.getUser()
+			if (isCurrent()) deletionOutcomes.delete(session)
+		}
+		createRetryingTask(probeAccount, isCurrent, session.signal).schedule()
 	}
 
 	async function startSession(
@@ -168,7 +179,9 @@ export function createClient(dependencies: ClientDependencies): Client {
 			await request.catch(async (error: unknown) => {
 				// A repeated request finds the token revoked if only the previous response was lost.
 				const isRevoked = session.signal.aborted || getFailure(error).reason === "unauthorized"
-				if (!isRevoked || !(await previousOutcome)) throw error
+				if (isRevoked && (await previousOutcome)) return
+				verifyDeletionOutcome(session, outcome)
+				throw error
 			})
 			await expireSession(session)
 		},

@@ -13,6 +13,7 @@ export const EMPTY_DRAFT: Draft = { text: "", file: null }
 export interface Drafts {
 	getDraft(groupId: string): Draft
 	saveDraft(groupId: string, draft: Draft): void
+	countNonEmptyDrafts(): number
 }
 
 export async function loadDrafts({ storage }: SessionContext): Promise<Drafts> {
@@ -23,6 +24,8 @@ export async function loadDrafts({ storage }: SessionContext): Promise<Drafts> {
 	}
 	return {
 		getDraft: (groupId) => drafts.get(groupId) ?? EMPTY_DRAFT,
+		countNonEmptyDrafts: () =>
+			[...drafts.values()].filter(({ text, file }) => text.trim() || file).length,
 		saveDraft(groupId, draft) {
 			drafts.set(groupId, draft)
 			storage.writeRows("drafts", [[groupId, draft.text || undefined]]).catch(ignoreError)

@@ -50,6 +50,8 @@ export interface Groups {
 	getKnownRevision(groupId: string): number
 	/** Whether the server is known to be ahead of the held summary. */
 	hasRevisionGap(groupId: string): boolean
+	/** Also covers a recently deleted message outside the timeline, such as an old pin. */
+	isMessageDeleted(groupId: string, messageId: string): boolean
 	/** Returns the function that unsubscribes `listener`. */
 	subscribeToRemovals(listener: (removedGroup: GroupSummary) => void): () => void
 }
@@ -154,6 +156,13 @@ export async function loadGroups(userId: string, cache: GroupCache): Promise<Gro
 		hasRevisionGap(groupId) {
 			const { knownRevision, removalRevision } = getEventLog(groupId)
 			return knownRevision > (getGroup(groupId)?.summary.revision ?? removalRevision)
+		},
+
+		isMessageDeleted(groupId, messageId) {
+			const messages = [...getEventLog(groupId).eventsByRevision.values()]
+				.flatMap(({ name, payload }) => (name === "message:deleted" ? payload.message : []))
+				.concat(getGroup(groupId)?.timeline.messages ?? [])
+			return messages.some(({ id, deleted }) => deleted && id === messageId)
 		},
 
 		beginRequest() {

@@ -1,4 +1,4 @@
-import { getFailure, isTransientFailure } from "../helpers/clientError"
+import { getFailure, isTransientFailure, type Failure } from "../helpers/clientError"
 import type { OutboxEntry } from "../types/outbox"
 import { updateTimeline } from "./groupFetches"
 import type { Outbox } from "./outbox"
@@ -17,10 +17,22 @@ export function startOutboxSender(
 ): void {
 	const { userId, connection, groups, signal } = context
 	const busyGroupIds = new Set<string>()
+	const retriedUploadIds = new Set<string>()
 	let deadlineTimer: ReturnType<typeof setTimeout> | undefined
 
 	function listSendingEntries(): OutboxEntry[] {
 		return outbox.store.getState().entries.filter((entry) => entry.status === "sending")
+	}
+
+	/**
+	 * Allows one automatic retry of an interrupted upload. Android reports a refusal during a long
+	 * upload as a network error, and progress pauses the deadline that would otherwise end retries.
+	 */
+	function consumeUploadRetry(clientId: string, { reason }: Failure): boolean {
+		if (retriedUploadIds.delete(clientId) || (reason !== "network" && reason !== "timeout"))
+			return false
+		retriedUploadIds.add(clientId)
+		return true
 	}
 
 	async function attemptSend(entry: OutboxEntry): Promise<void> {
@@ -46,10 +58,9 @@ export function startOutboxSender(
 			// The server deletes an unsent upload after a day.
 			if (reason === "not_found" && entry.attachmentId)
 				return outbox.updateEntry(clientId, { attachmentId: null })
-			// An upload that the server refused is not repeated automatically, because of its size.
 			const isRetryable =
 				file && !attachmentId
-					? reason === "network" || reason === "timeout"
+					? consumeUploadRetry(clientId, failure)
 					: reason === "rate_limited" || isTransientFailure(failure)
 			if (isRetryable) return new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS))
 			outbox.updateEntry(clientId, { status: "failed", failure })

@@ -1,4 +1,5 @@
 import { callApi } from "@chalkpost/dev/server/scriptedClient"
+import { POLL_OPTIONS } from "@chalkpost/dev/testing/appClient"
 import {
 	createChat,
 	dropEvents,
@@ -13,7 +14,8 @@ import { createPdfOfSize } from "@chalkpost/dev/testing/fileFixtures"
 import { suspendNextCall } from "@chalkpost/dev/testing/gate"
 import { startInterceptedServer } from "@chalkpost/dev/testing/interceptedServer"
 import { BYTES_PER_MEGABYTE } from "@chalkpost/protocol"
-import { expect, test } from "vitest"
+import { expect, test, vi } from "vitest"
+import { ClientError } from "../helpers/clientError"
 
 const server = await startInterceptedServer()
 
@@ -119,6 +121,19 @@ test("an upload whose response is lost is repeated and posted once", async () =>
 
 	await expectDelivered(chat, ["File"])
 	expect(countUploads(chat.session)).toBe(2)
+})
+
+test("an upload that is interrupted twice fails with its cause", async () => {
+	const { session, device, groupId } = await createChat(server)
+	const upload = vi
+		.spyOn(session.api, "uploadAttachment")
+		.mockRejectedValue(new ClientError("network", "ECONNRESET"))
+	await session.outbox.enqueueMessage(groupId, "File", pickFile(device))
+
+	await expect
+		.poll(() => session.outbox.store.getState().entries, POLL_OPTIONS)
+		.toMatchObject([{ status: "failed", failure: { reason: "network" } }])
+	expect(upload).toHaveBeenCalledTimes(2)
 })
 
 test("an expired attachment is uploaded again", async () => {

@@ -9,7 +9,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller"
 import { SafeAreaProvider } from "react-native-safe-area-context"
 import { LoadingState } from "./components/ui/EmptyState"
 import { OverlayHost } from "./components/ui/OverlayHost"
-import { ClientContext } from "./hooks/useApp"
+import { AppReactContext } from "./hooks/useApp"
 import { RootNavigator } from "./navigation/RootNavigator"
 import type { AppDependencies } from "./services/adapters"
 import { createClient } from "./stores/client"
@@ -28,11 +28,11 @@ export function App({ dependencies }: { dependencies: AppDependencies }): ReactN
 			<SafeAreaProvider>
 				<KeyboardProvider>
 					<StatusBar style="dark" />
-					<ClientContext value={context}>
+					<AppReactContext value={context}>
 						<OverlayHost>
 							{areFontsLoaded || fontError ? <RootNavigator /> : <LoadingState />}
 						</OverlayHost>
-					</ClientContext>
+					</AppReactContext>
 				</KeyboardProvider>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>

@@ -10,6 +10,7 @@ import { Image } from "expo-image"
 import * as SecureStore from "expo-secure-store"
 import { AppRegistry, DeviceEventEmitter, Platform } from "react-native"
 import { GestureHandlerRootView } from "react-native-gesture-handler"
+import * as dates from "./helpers/dates"
 import { getDownloadDirectory } from "./services/localPaths"
 import { nativeAdapters } from "./services/native/nativeAdapters"
 
@@ -89,6 +90,18 @@ describe("signed in and offline", () => {
 				headers: { Authorization: `Bearer ${CREDENTIALS.token}` },
 			},
 		])
+	})
+
+	test("typing re-renders no message row", async () => {
+		// Every render of a message row formats its time.
+		const formatTime = jest.spyOn(dates, "formatTime")
+		await openChat()
+		expect(formatTime).toHaveBeenCalledWith(CACHED_MESSAGE.sentAt)
+		formatTime.mockClear()
+
+		await act(async () => fireEvent.changeText(screen.getByLabelText("Message"), "Thanks"))
+		expect(screen.getByDisplayValue("Thanks")).toBeVisible()
+		expect(formatTime).not.toHaveBeenCalled()
 	})
 
 	test("a downloaded photo opens from its local file", async () => {

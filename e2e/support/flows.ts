@@ -32,10 +32,6 @@ export function getMessage(page: Page, text: string) {
 	return page.getByTestId("message-list").getByTestId("message").filter({ hasText: text })
 }
 
-export async function openMessageMenu(page: Page, text: string) {
-	await getMessage(page, text).click({ delay: 800 })
-}
-
 export async function sendText(page: Page, text: string) {
 	await getField(page, "Message").fill(text)
 	await pressButtons(page, "Send")

@@ -14,12 +14,12 @@ interface AccountDialogs {
 
 export function useAccountDialogs(): AccountDialogs {
 	const { client } = useApp()
-	const { account, api, outbox } = useSession()
+	const { account, api, outbox, drafts } = useSession()
 
 	async function showSignOutDialog(): Promise<void> {
 		if (!account.store.getState().recoveryKey) await account.replaceRecoveryKey()
 		const { recoveryKey } = account.store.getState()
-		const unsentCount = outbox.store.getState().entries.length
+		const unsentCount = outbox.store.getState().entries.length + drafts.countNonEmptyDrafts()
 		showDialog({
 			title: "Save your recovery key first",
 			message: "It is the only way to sign in again. Write it down and keep it secret.",

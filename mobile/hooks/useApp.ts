@@ -7,10 +7,10 @@ interface AppContextValue {
 	dependencies: AppDependencies
 }
 
-export const ClientContext = createContext<AppContextValue | null>(null)
+export const AppReactContext = createContext<AppContextValue | null>(null)
 
 export function useApp(): AppContextValue {
-	const value = use(ClientContext)
-	if (!value) throw new Error("useApp requires a ClientContext provider")
+	const value = use(AppReactContext)
+	if (!value) throw new Error("useApp requires a AppReactContext provider")
 	return value
 }

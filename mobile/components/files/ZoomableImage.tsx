@@ -67,7 +67,7 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
 					viewport.set({ width: layout.width, height: layout.height })
 				}
 			>
-				<Animated.View style={[styles.image, transformStyle]}>
+				<Animated.View style={[styles.zoomedView, transformStyle]}>
 					<Image
 						source={source}
 						accessible
@@ -85,5 +85,15 @@ export function ZoomableImage({ uri, label, onError }: ZoomableImageProps): Reac
 
 const styles = StyleSheet.create({
 	viewport: { flex: 1, overflow: "hidden", backgroundColor: theme.colors.text },
-	image: { flex: 1 },
+	zoomedView: { flex: 1 },
+	// expo-image decodes at the view's size, so the view is doubled to keep zoomed text sharp.
+	// Disabling its downscaling instead would let a very large PNG exhaust the memory.
+	image: {
+		position: "absolute",
+		top: "-50%",
+		left: "-50%",
+		width: "200%",
+		height: "200%",
+		transform: [{ scale: 0.5 }],
+	},
 })

@@ -1,4 +1,4 @@
-import { MAX_UNREAD_COUNT, type GroupSummary } from "@chalkpost/protocol"
+import { MAX_UNREAD_COUNT, type Member, type Message } from "@chalkpost/protocol"
 import { useNavigation } from "@react-navigation/native"
 import { memo, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
@@ -6,6 +6,7 @@ import { formatActivityTime } from "../../helpers/dates"
 import { DELETED_USER_LABEL, getMessagePreview, getShortName } from "../../helpers/formatting"
 import { theme } from "../../helpers/theme"
 import { useSession } from "../../hooks/useSession"
+import type { GroupState } from "../../types/groupState"
 import type { SignedInNavigation } from "../../types/navigation"
 import { AppText } from "../ui/AppText"
 import { Avatar } from "../ui/Avatar"
@@ -13,23 +14,33 @@ import { Icon } from "../ui/Icon"
 import { Row } from "../ui/Row"
 
 interface GroupRowProps {
-	summary: GroupSummary
+	group: GroupState
 	now: Date
 }
 
-function getPreviewText({ latestMessage: message }: GroupSummary, userId: string): string {
-	if (!message) return "No messages yet"
-	if (message.deleted) return getMessagePreview(message)
-	const senderName = message.senderDisplayName
-		? getShortName(message.senderDisplayName)
-		: DELETED_USER_LABEL
-	return `${message.senderId === userId ? "You" : senderName}: ${getMessagePreview(message)}`
+/** A student is shown by first word only, so one named "Ms Rivera" cannot pass as the teacher. */
+function getSenderLabel({ senderId, senderDisplayName }: Message, members: Member[] = []): string {
+	if (!senderDisplayName) return DELETED_USER_LABEL
+	const isTeacher = members.some(
+		({ userId, userRole }) => userId === senderId && userRole === "teacher",
+	)
+	return isTeacher ? getShortName(senderDisplayName) : senderDisplayName.replace(/ .*/, "")
 }
 
-export const GroupRow = memo(function GroupRow({ summary, now }: GroupRowProps): ReactNode {
-	const { id, name, iconUrl, adminOnly, latestMessage, unreadMessageCount } = summary
+function getPreviewText(
+	{ summary: { latestMessage: message }, detail }: GroupState,
+	userId: string,
+): string {
+	if (!message) return "No messages yet"
+	if (message.deleted) return getMessagePreview(message)
+	const senderLabel = message.senderId === userId ? "You" : getSenderLabel(message, detail?.members)
+	return `${senderLabel}: ${getMessagePreview(message)}`
+}
+
+export const GroupRow = memo(function GroupRow({ group, now }: GroupRowProps): ReactNode {
+	const { id, name, iconUrl, adminOnly, latestMessage, unreadMessageCount } = group.summary
 	const navigation = useNavigation<SignedInNavigation>()
-	const previewText = getPreviewText(summary, useSession().userId)
+	const previewText = getPreviewText(group, useSession().userId)
 	const unreadText =
 		unreadMessageCount < MAX_UNREAD_COUNT ? String(unreadMessageCount) : `${MAX_UNREAD_COUNT - 1}+`
 	const labelParts = [

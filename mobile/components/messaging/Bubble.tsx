@@ -6,12 +6,12 @@ import { showToast } from "../../stores/overlays"
 import { AppText } from "../ui/AppText"
 
 interface BubbleProps {
-	isOwn: boolean
+	hasOwnStyle: boolean
 	onLongPress: () => void
 }
 
 export function Bubble({
-	isOwn,
+	hasOwnStyle,
 	hasAttachment,
 	onLongPress,
 	children,
@@ -26,7 +26,7 @@ export function Bubble({
 			onLongPress={onLongPress}
 			style={({ pressed }) => [
 				styles.bubble,
-				isOwn && styles.ownBubble,
+				hasOwnStyle && styles.ownBubble,
 				hasAttachment && styles.attachmentBubble,
 				pressed && styles.pressed,
 			]}
@@ -42,11 +42,11 @@ function openLink(url: string): void {
 
 export function BubbleText({
 	text,
-	isOwn,
+	hasOwnStyle,
 	onLongPress,
 }: BubbleProps & { text: string }): ReactNode {
 	return (
-		<AppText color={isOwn ? "surface" : "text"}>
+		<AppText color={hasOwnStyle ? "surface" : "text"}>
 			{splitLinks(text).map((segment, index) =>
 				segment.isLink ? (
 					<Text
@@ -66,9 +66,19 @@ export function BubbleText({
 	)
 }
 
-export function BubbleCaption({ text, isOwn }: { text: string; isOwn: boolean }): ReactNode {
+export function BubbleCaption({
+	text,
+	hasOwnStyle,
+}: {
+	text: string
+	hasOwnStyle: boolean
+}): ReactNode {
 	return (
-		<AppText size="caption" color={isOwn ? "surface" : "secondaryText"} style={styles.caption}>
+		<AppText
+			size="caption"
+			color={hasOwnStyle ? "surface" : "secondaryText"}
+			style={styles.caption}
+		>
 			{text}
 		</AppText>
 	)

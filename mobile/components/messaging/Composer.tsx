@@ -27,6 +27,7 @@ export function Composer({ groupId }: { groupId: string }): ReactNode {
 	const [draft, setDraft] = useState(() => drafts.getDraft(groupId))
 	const text = normalizeMessageText(draft.text)
 	const excessLength = countCodePoints(text) - MAX_MESSAGE_LENGTH
+	const isCopyingFile = submission.isPending && draft.file !== null
 	const isSendable = (text !== "" || draft.file !== null) && excessLength <= 0
 
 	function updateDraft(changes: Partial<Draft>): void {
@@ -74,6 +75,7 @@ export function Composer({ groupId }: { groupId: string }): ReactNode {
 						<IconButton
 							icon="close"
 							label="Remove attachment"
+							disabled={isCopyingFile}
 							onPress={() => updateDraft({ file: null })}
 						/>
 					}
@@ -83,6 +85,7 @@ export function Composer({ groupId }: { groupId: string }): ReactNode {
 				<IconButton
 					icon="attach"
 					label="Attach"
+					disabled={isCopyingFile}
 					style={styles.attachButton}
 					onPress={showAttachSheet}
 				/>
@@ -100,7 +103,7 @@ export function Composer({ groupId }: { groupId: string }): ReactNode {
 					variant="primary"
 					icon="send"
 					label="Send"
-					disabled={!isSendable}
+					disabled={!isSendable || isCopyingFile}
 					onPress={sendDraft}
 				/>
 			</View>

@@ -8,7 +8,7 @@ import {
 	type ReactElement,
 	type ReactNode,
 } from "react"
-import { FlatList, StyleSheet, View, type NativeScrollEvent } from "react-native"
+import { FlatList, Platform, StyleSheet, View, type NativeScrollEvent } from "react-native"
 import { buildChatRows, type ChatRow } from "../../helpers/chatRows"
 import { theme } from "../../helpers/theme"
 import { useIsForeground, useSession } from "../../hooks/useSession"
@@ -26,6 +26,7 @@ import { PendingMessageRow } from "./PendingMessageRow"
 const FOLLOW_THRESHOLD = 60
 const RELEASE_BATCH_SIZE = 8
 const SCROLL_ANCHOR = { minIndexForVisible: 0 }
+const KEYBOARD_DISMISS_MODE = Platform.select({ ios: "interactive", android: "on-drag" } as const)
 
 interface MessageListProps {
 	groupId: string
@@ -53,7 +54,7 @@ export function MessageList({
 	entries,
 	hasUnreadMessages,
 }: MessageListProps): ReactNode {
-	const { groupActions, outbox } = useSession()
+	const { userId, groupActions, outbox } = useSession()
 	const listRef = useRef<FlatList<ChatRow>>(null)
 	const scrollOffsetRef = useRef(0)
 	const olderPage = useSubmission()
@@ -63,15 +64,14 @@ export function MessageList({
 	// A long catch-up replaces the timeline, and with it the messages that the user was reading.
 	if ((messages[0]?.sequence ?? 0) > maxSequence) setMaxSequence(Infinity)
 	const isFollowing = maxSequence === Infinity
-	const hasWithheldMessages = latestSequence > maxSequence
-	const rows = useMemo(
+	// An own message replaces its pending row, so withholding it would make it disappear.
+	const visibleMessages = useMemo(
 		() =>
-			buildChatRows(
-				messages.filter(({ sequence }) => sequence <= maxSequence),
-				entries,
-			),
-		[messages, maxSequence, entries],
+			messages.filter(({ sequence, senderId }) => sequence <= maxSequence || senderId === userId),
+		[messages, maxSequence, userId],
 	)
+	const hasWithheldMessages = visibleMessages.length < messages.length
+	const rows = useMemo(() => buildChatRows(visibleMessages, entries), [visibleMessages, entries])
 
 	const isFocused = useIsFocused()
 	const isReading = useIsForeground() && isFocused && isFollowing
@@ -128,7 +128,7 @@ export function MessageList({
 				initialNumToRender={12}
 				windowSize={7}
 				keyboardShouldPersistTaps="handled"
-				keyboardDismissMode="interactive"
+				keyboardDismissMode={KEYBOARD_DISMISS_MODE}
 				contentContainerStyle={styles.content}
 				scrollEventThrottle={50}
 				onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}

@@ -37,13 +37,13 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
 		useShallow(({ groupsById }) => findMember(groupsById[groupId]?.detail?.members, senderId)),
 	)
 	const senderName = sender?.displayName ?? message.senderDisplayName ?? DELETED_USER_LABEL
-	const isOwnRow = senderId === userId
-	const isOwn = isOwnRow && !deleted
+	const isOwnMessage = senderId === userId
+	const hasOwnStyle = isOwnMessage && !deleted
 	const showMenu = (): void => showMessageMenu(message)
 
 	return (
-		<View style={[styles.row, isOwnRow && styles.ownRow]}>
-			{!isOwnRow && (
+		<View style={[styles.row, isOwnMessage && styles.ownRow]}>
+			{!isOwnMessage && (
 				<Avatar
 					id={senderId ?? ""}
 					name={senderId ? senderName : "?"}
@@ -51,8 +51,8 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
 					size={32}
 				/>
 			)}
-			<Bubble isOwn={isOwn} hasAttachment={attachment !== null} onLongPress={showMenu}>
-				{!isOwnRow && (
+			<Bubble hasOwnStyle={hasOwnStyle} hasAttachment={attachment !== null} onLongPress={showMenu}>
+				{!isOwnMessage && (
 					<View style={styles.line}>
 						<AppText bold size="small" numberOfLines={1} style={styles.senderName}>
 							{senderName}
@@ -66,11 +66,13 @@ export const MessageRow = memo(function MessageRow({ message }: { message: Messa
 						<AppText color="secondaryText">{getMessagePreview(message)}</AppText>
 					</View>
 				)}
-				{text !== null && <BubbleText text={text} isOwn={isOwn} onLongPress={showMenu} />}
+				{text !== null && (
+					<BubbleText text={text} hasOwnStyle={hasOwnStyle} onLongPress={showMenu} />
+				)}
 				{attachment && (
 					<AttachmentPreview message={message} attachment={attachment} onLongPress={showMenu} />
 				)}
-				<BubbleCaption text={formatTime(message.sentAt)} isOwn={isOwn} />
+				<BubbleCaption text={formatTime(message.sentAt)} hasOwnStyle={hasOwnStyle} />
 			</Bubble>
 		</View>
 	)

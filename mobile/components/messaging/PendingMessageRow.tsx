@@ -49,10 +49,10 @@ export const PendingMessageRow = memo(function PendingMessageRow({
 
 	return (
 		<View style={styles.row}>
-			<Bubble isOwn hasAttachment={file !== null} onLongPress={showMenu}>
-				{text !== null && <BubbleText isOwn text={text} onLongPress={showMenu} />}
+			<Bubble hasOwnStyle hasAttachment={file !== null} onLongPress={showMenu}>
+				{text !== null && <BubbleText hasOwnStyle text={text} onLongPress={showMenu} />}
 				{file && <FileCard file={file} style={styles.file} />}
-				{status === "sending" && <BubbleCaption isOwn text="sending" />}
+				{status === "sending" && <BubbleCaption hasOwnStyle text="sending" />}
 			</Bubble>
 			{status === "sending" && file && !entry.attachmentId && (
 				<View style={styles.statusLine}>

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from "react"
 import { StyleSheet, View } from "react-native"
+import { useStore } from "zustand"
 import { FileCard } from "../../components/files/FileCard"
 import { ZoomableImage } from "../../components/files/ZoomableImage"
 import { AppText } from "../../components/ui/AppText"
@@ -14,16 +15,13 @@ import { formatFileSize } from "../../helpers/formatting"
 import { theme } from "../../helpers/theme"
 import { useApp } from "../../hooks/useApp"
 import { useDownload } from "../../hooks/useDownload"
+import { useSession } from "../../hooks/useSession"
 import { useSubmission } from "../../hooks/useSubmission"
 import { showToast } from "../../stores/overlays"
 import type { LocalFile } from "../../types/files"
 import type { GroupScreenProps } from "../../types/navigation"
 
-export function FileViewerScreen({
-	route,
-	navigation,
-	group,
-}: GroupScreenProps<"FileViewer">): ReactNode {
+export function FileViewerScreen({ route, navigation }: GroupScreenProps<"FileViewer">): ReactNode {
 	const { groupId, messageId, attachment } = route.params
 	const { sharing, PdfView } = useApp().dependencies
 	const [download, retryDownload] = useDownload(groupId, messageId, attachment)
@@ -31,7 +29,8 @@ export function FileViewerScreen({
 	const fileExport = useSubmission()
 	const file = download.status === "complete" ? download.file : null
 
-	const isDeleted = group.timeline.messages.some(({ id, deleted }) => deleted && id === messageId)
+	const { groups } = useSession()
+	const isDeleted = useStore(groups.store, () => groups.isMessageDeleted(groupId, messageId))
 	useEffect(() => {
 		if (!isDeleted) return
 		navigation.goBack()

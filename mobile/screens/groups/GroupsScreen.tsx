@@ -23,16 +23,16 @@ function GroupList({ isTeacher }: { isTeacher: boolean }): ReactNode {
 	const isOffline = useIsOffline()
 	const now = useCurrentTime()
 	const reload = useSubmission()
-	const summaries = Object.values(groupsById)
-		.map(({ summary }) => summary)
-		.sort(compareGroupsByActivity)
+	const sortedGroups = Object.values(groupsById).sort((left, right) =>
+		compareGroupsByActivity(left.summary, right.summary),
+	)
 
-	if (summaries.length > 0) {
+	if (sortedGroups.length > 0) {
 		return (
 			<CardList
-				sections={[{ key: "groups", data: summaries }]}
-				getKey={({ id }) => id}
-				renderRow={(summary) => <GroupRow summary={summary} now={now} />}
+				sections={[{ key: "groups", data: sortedGroups }]}
+				getKey={({ summary }) => summary.id}
+				renderRow={(group) => <GroupRow group={group} now={now} />}
 			/>
 		)
 	}

@@ -32,13 +32,17 @@ export async function resolveBundlerPort(port: number): Promise<number> {
 	return address.port
 }
 
-/** Starts Metro, which lives as long as this process, and resolves once it can serve the app. */
+/** Starts Metro, which lives as long as this process, and resolves to its URL once it is ready. */
 export async function startBundler(
 	entryPoint: EntryPoint,
 	port: number,
 	apiUrl: string,
-): Promise<void> {
-	const modeArgs = entryPoint === "browser" ? ["--web", "--localhost"] : ["--dev-client", "--lan"]
+): Promise<string> {
+	const isLoopback = entryPoint === "browser" || new URL(apiUrl).hostname === "127.0.0.1"
+	const modeArgs = [
+		entryPoint === "browser" ? "--web" : "--dev-client",
+		isLoopback ? "--localhost" : "--lan",
+	]
 	const bundler = spawnExpo(
 		{
 			projectDirectory: join(REPOSITORY_DIRECTORY, "dev", entryPoint),
@@ -55,8 +59,9 @@ export async function startBundler(
 
 	const origin = `http://127.0.0.1:${port}`
 	while (!(await fetch(`${origin}/status`).catch(() => null))) await delay(POLL_INTERVAL_MS)
-	if (entryPoint === "phone") return
+	if (entryPoint === "phone") return `http://${new URL(apiUrl).hostname}:${port}`
 	// The first bundle can take a minute, during which a browser would display a blank page.
 	const bundlePath = /<script src="([^"]+)"/.exec(await (await fetch(origin)).text())?.[1]
 	await (await fetch(origin + bundlePath)).arrayBuffer()
+	return origin
 }

@@ -30,13 +30,13 @@ runCommand(async () => {
 	const server = await startDevelopmentServer(config)
 	await seedEmptyDatabase(server)
 	registerShutdownHandler(() => server.close())
-	await startBundler(entryPoint, bundlerPort, server.url)
+	const appUrl = await startBundler(entryPoint, bundlerPort, server.url)
 
 	const instruction =
 		entryPoint === "browser"
 			? "Open it in two tabs to be two users."
 			: "Open it in a development build."
-	console.log(`\nChalkpost is running at http://${getHostAddress(entryPoint)}:${bundlerPort}`)
+	console.log(`\nChalkpost is running at ${appUrl}`)
 	console.log(`${instruction} The API is at ${server.url}. Ctrl-C stops everything.`)
 	console.log(`\nTest logins (choose "I already have an account"):`)
 	console.log(await formatTestLogins(server.context.database))

@@ -75,7 +75,7 @@ test("a second user of the device sees and sends nothing of the first user's", a
 	await expect.poll(() => readDeviceStorage(page)).toContain("Queued by Maya")
 
 	await pressButtons(page, "Back", "Profile", "Sign out")
-	await expectTexts(page, "1 unsent message will be deleted.")
+	await expectTexts(page, "2 unsent messages will be deleted.")
 	await checkScreenSizes(page, "sign-out-dialog")
 	await pressButtons(page.getByRole("dialog"), "Sign out")
 	await expect(getButton(page, "Sign in")).toBeVisible()

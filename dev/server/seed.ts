@@ -18,7 +18,7 @@ const MINUTE_MS = 60_000
 const DAY_MINUTES = 1_440
 
 type LoginName = keyof typeof TEST_LOGINS
-export type SeededAccounts = Record<LoginName, Account>
+type SeededAccounts = Record<LoginName, Account>
 
 interface SampleMessage {
 	sender: LoginName
@@ -149,17 +149,16 @@ async function seedGroup(
 }
 
 /** Creates a sample school through the API. */
-export async function seedSchool(server: DevelopmentServer): Promise<SeededAccounts> {
+async function seedSchool(server: DevelopmentServer): Promise<void> {
 	const { database } = server.context
 	const accounts = {} as SeededAccounts
 	for (const [name, login] of Object.entries(TEST_LOGINS)) {
 		const account = await signUp(server, login.role, login.displayName)
 		await updateUser(database, account.user.id, { recoveryKeyHash: getRecoveryKeyHash(login) })
-		accounts[name as LoginName] = { ...account, recoveryKey: login.recoveryKey }
+		accounts[name as LoginName] = account
 	}
 	await updateUser(database, accounts.osei.user.id, { plan: "pro" })
 	for (const sample of SAMPLE_GROUPS) await seedGroup(server, accounts, sample)
-	return accounts
 }
 
 /** A database that has ever had an account is not seeded, so real data never gains test logins. */

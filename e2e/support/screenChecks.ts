@@ -84,7 +84,7 @@ async function findAccessibilityViolations(page: Page) {
  * Fails on clipped content, an undersized control, or a serious or critical axe violation.
  * Saves `<name>-<viewport width>.png` in the test's output directory.
  */
-export async function checkScreen(page: Page, name: string) {
+async function checkScreen(page: Page, name: string) {
 	const label = `${name}-${page.viewportSize()?.width}`
 	await page.evaluate(waitForStableLayout)
 	// A sheet is outside the viewport until it has been measured, so the check is retried.

@@ -6,7 +6,7 @@ import type { LocalFile } from "../types/files"
 import type { OutboxEntry } from "../types/outbox"
 import type { SessionContext } from "./sessionContext"
 
-export const SEND_TIMEOUT_MS = 30_000
+const SEND_TIMEOUT_MS = 30_000
 
 export interface OutboxState {
 	/** Ascending by `queuedAt`. */

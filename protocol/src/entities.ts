@@ -9,7 +9,7 @@ export type UserRole = z.infer<typeof userRoleSchema>
 export const memberRoleSchema = z.enum(["owner", "admin", "member"])
 export type MemberRole = z.infer<typeof memberRoleSchema>
 
-export const planSchema = z.enum(["free", "standard", "pro"])
+const planSchema = z.enum(["free", "standard", "pro"])
 export type Plan = z.infer<typeof planSchema>
 
 export const planLimitsSchema = z.object({

@@ -15,7 +15,7 @@ import { waitUntil } from "@chalkpost/dev/testing/waitUntil"
 const server = await startSuiteServer()
 const photo = await createPhoto()
 
-async function send({ session, group }, file) {
+async function sendThroughOutbox({ session, group }, file) {
 	await session.outbox.enqueueMessage(group.id, "My answer", file)
 	await waitForEntries(session, [])
 }
@@ -59,9 +59,13 @@ const deleteAccount = ({ app }) => app.deleteAccount()
 
 // `actor` runs `prepare` and `mutate` through its own stores. `observer` defaults to the student.
 const MUTATIONS = {
-	send: { mutate: send },
-	"send that reveals an avatar": { actor: "classmate", prepare: setAvatar, mutate: send },
-	attachment: { mutate: (scenario) => send(scenario, pickFile(scenario.device)) },
+	send: { mutate: sendThroughOutbox },
+	"send that reveals an avatar": {
+		actor: "classmate",
+		prepare: setAvatar,
+		mutate: sendThroughOutbox,
+	},
+	attachment: { mutate: (scenario) => sendThroughOutbox(scenario, pickFile(scenario.device)) },
 	delete: { mutate: deleteMessage },
 	"delete of a pinned message": { prepare: setPin(true), mutate: deleteMessage },
 	pin: { mutate: setPin(true) },
@@ -83,7 +87,7 @@ const MUTATIONS = {
 	"remove, send and re-add": {
 		mutate: (scenario) =>
 			removeStudent(scenario)
-				.then(() => send(scenario))
+				.then(() => sendThroughOutbox(scenario))
 				.then(() => addStudent(scenario)),
 	},
 	leave: { actor: "classmate", mutate: ({ actions, group }) => actions.leaveGroup(group.id) },

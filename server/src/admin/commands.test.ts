@@ -6,7 +6,7 @@ import { parseAdminCommand } from "./commands"
 
 const server = await startSuiteServer()
 
-function runCommand(...commandArguments) {
+function runAdminCommand(...commandArguments) {
 	return parseAdminCommand(commandArguments)(server.context.database)
 }
 
@@ -35,9 +35,9 @@ test.each([
 	["2999-08-31T23:00:00+02:00", "2999-08-31T21:00:00.000Z"],
 ])("set-plan --expires-at %s grants Pro until %s", async (date, planExpiresAt) => {
 	const teacher = await signUp(server, "teacher", "Ms Okafor")
-	expect(await runCommand("set-plan", teacher.user.code, "pro", "--expires-at", date)).toContain(
-		planExpiresAt,
-	)
+	expect(
+		await runAdminCommand("set-plan", teacher.user.code, "pro", "--expires-at", date),
+	).toContain(planExpiresAt)
 	expect(await callApi(teacher, "GET", "/me")).toMatchObject({ plan: "pro", planExpiresAt })
 	server.clock.offsetMs = Date.parse(planExpiresAt) - Date.now()
 	expect(await callApi(teacher, "GET", "/me")).toHaveProperty("plan", "standard")
@@ -46,14 +46,14 @@ test.each([
 test("set-plan standard ends Pro and clears its expiry", async () => {
 	const teacher = await signUp(server, "teacher", "Ms Okafor")
 	await upgradeToPro(teacher)
-	await runCommand("set-plan", teacher.user.code, "standard")
+	await runAdminCommand("set-plan", teacher.user.code, "standard")
 	expect(await callApi(teacher, "GET", "/me")).toEqual(teacher.user)
 })
 
 test("invalidate-caches puts every client far behind its groups' revisions", async () => {
 	const { student, group } = await createClassroom(server)
 	const earlierMessage = await sendMessage(student.socket, group.id, "Before")
-	await runCommand("invalidate-caches")
+	await runAdminCommand("invalidate-caches")
 	const laterMessage = await sendMessage(student.socket, group.id, "After")
 	expect(laterMessage.sequence - earlierMessage.sequence).toBeGreaterThan(1_000_000)
 })
